@@ -1,0 +1,39 @@
+const TEST_TIMEOUT_MS = 120_000;
+
+const buildNodeProject = (displayName, directories) => ({
+  displayName,
+  testEnvironment: "node",
+  testMatch: directories.map((name) => `<rootDir>/test/${name}/**/*.test.js`),
+  transform: { "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+});
+
+const buildNativeProject = (platformName, directories) => ({
+  displayName: platformName,
+  preset: `jest-expo/${platformName}`,
+  testMatch: directories.map((name) => `<rootDir>/test/${name}/**/*.test.js`),
+  setupFiles: ["<rootDir>/test/nativeModuleMocks.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/renderSetup.js"],
+});
+
+module.exports = {
+  testTimeout: TEST_TIMEOUT_MS,
+  projects: [
+    buildNodeProject("node", [
+      "services",
+      "database",
+      "utils",
+      "constants",
+      "dev",
+      "relay",
+      "config",
+    ]),
+    buildNodeProject("recorded", ["recorded"]),
+    buildNativeProject("ios", [
+      "acceptance",
+      "screens",
+      "components",
+      "platform",
+    ]),
+    buildNativeProject("android", ["acceptance", "platform"]),
+  ],
+};

@@ -1,0 +1,12 @@
+import { existsSync } from "node:fs";
+import { run as runJest } from "jest";
+
+const dataDirectory = process.env.RECORDED_DATA_DIRECTORY;
+
+if (dataDirectory && existsSync(dataDirectory)) {
+  runJest([...process.argv.slice(2), "--selectProjects", "recorded"]);
+} else {
+  console.log(
+    "Skipped the recorded-data tests: RECORDED_DATA_DIRECTORY does not name a directory.",
+  );
+}
