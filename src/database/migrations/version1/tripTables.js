@@ -51,7 +51,7 @@ CREATE TABLE trips (
 ) STRICT;
 CREATE INDEX tripsByCarAndStart ON trips (carId, startAt);
 CREATE INDEX tripsByCarAndDate ON trips (carId, localDate, startAt);
-CREATE INDEX tripsByCarAndWeek ON trips (carId, weekStart);
+CREATE INDEX tripsByCarAndWeek ON trips (carId, weekStart, startAt);
 CREATE INDEX tripsByRoute ON trips (routeId, carId, startAt);
 CREATE INDEX recordingTrips ON trips (state) WHERE state = 'recording';
 
