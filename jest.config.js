@@ -7,8 +7,12 @@ const buildNodeProject = (displayName, directories) => ({
   transform: { "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
 });
 
-const buildNativeProject = (platformName, directories) => ({
-  displayName: platformName,
+const buildNativeProject = (
+  platformName,
+  directories,
+  displayName = platformName,
+) => ({
+  displayName,
   preset: `jest-expo/${platformName}`,
   testMatch: directories.map((name) => `<rootDir>/test/${name}/**/*.test.js`),
   setupFiles: ["<rootDir>/test/nativeModuleMocks.js"],
@@ -28,6 +32,7 @@ module.exports = {
       "config",
     ]),
     buildNodeProject("recorded", ["recorded"]),
+    buildNativeProject("ios", ["recordedScreens"], "recordedScreens"),
     buildNativeProject("ios", [
       "acceptance",
       "screens",

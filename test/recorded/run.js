@@ -4,7 +4,12 @@ import { run as runJest } from "jest";
 const dataDirectory = process.env.RECORDED_DATA_DIRECTORY;
 
 if (dataDirectory && existsSync(dataDirectory)) {
-  runJest([...process.argv.slice(2), "--selectProjects", "recorded"]);
+  runJest([
+    ...process.argv.slice(2),
+    "--selectProjects",
+    "recorded",
+    "recordedScreens",
+  ]);
 } else {
   console.log(
     "Skipped the recorded-data tests: RECORDED_DATA_DIRECTORY does not name a directory.",

@@ -1,0 +1,31 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { usePalette } from "../../contexts/PaletteContext";
+import { AppText } from "./AppText";
+
+export const LoadingState = ({ message }) => {
+  const palette = usePalette();
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator
+        size="large"
+        color={palette.primary}
+        aria-label="Loading"
+      />
+      {message ? (
+        <AppText color="secondaryText" isCentered>
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 16,
+    padding: 24,
+  },
+});

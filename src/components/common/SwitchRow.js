@@ -1,0 +1,27 @@
+import { Switch } from "react-native";
+import { usePalette } from "../../contexts/PaletteContext";
+import { ListRow } from "./ListRow";
+
+/** A ListRow that toggles when any part of it is pressed. */
+export const SwitchRow = ({ isOn, onChange, ...rowProps }) => {
+  const palette = usePalette();
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={isOn}
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      onPress={() => onChange(!isOn)}
+      trailing={
+        <Switch
+          aria-hidden
+          value={isOn}
+          trackColor={{ false: palette.track, true: palette.success }}
+          thumbColor={palette.onFill}
+          style={{ pointerEvents: "none", alignSelf: "center" }}
+        />
+      }
+    />
+  );
+};
