@@ -1,0 +1,36 @@
+import { deleteRow, upsertRow } from "./rowMapping";
+
+export const SERVICE_RECORD_TABLE = { name: "serviceRecords" };
+
+const NEWEST_FIRST = "ORDER BY date DESC, at DESC, rowid DESC";
+
+export const upsertServiceRecord = (database, record) =>
+  upsertRow(database, SERVICE_RECORD_TABLE, record);
+
+/** Deletes the record and, by cascade, its expense and its odometer reading. */
+export const deleteServiceRecord = (database, recordId) =>
+  deleteRow(database, SERVICE_RECORD_TABLE, recordId);
+
+export const updateServicePartName = (database, partId, partName) =>
+  database.run("UPDATE serviceRecords SET partName = ? WHERE partId = ?", [
+    partName,
+    partId,
+  ]);
+
+/** Returns the newest `limit` records of the car, newest first. */
+export const listServiceRecords = (database, { carId, limit }) =>
+  database.all(
+    `SELECT * FROM serviceRecords WHERE carId = ? ${NEWEST_FIRST} LIMIT ?`,
+    [carId, limit],
+  );
+
+/** Returns the newest record of each of the car's parts that has one. */
+export const listLastServices = (database, carId) =>
+  database.all(
+    `SELECT record.* FROM wearParts AS part
+     CROSS JOIN serviceRecords AS record ON record.id = (
+       SELECT id FROM serviceRecords WHERE partId = part.id ${NEWEST_FIRST} LIMIT 1
+     )
+     WHERE part.carId = ?`,
+    [carId],
+  );

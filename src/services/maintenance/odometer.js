@@ -1,0 +1,37 @@
+import {
+  getLatestOdometerReading,
+  saveOdometerReading,
+} from "../../database/odometerRepository";
+import { sumTripUsage } from "../../database/tripUsageRepository";
+import { getClockDate } from "../../utils/calendarDates";
+
+/** Stores `reading`: `{ carId, at, odometerMi, source }` and an optional `serviceRecordId`. */
+export const recordOdometer = ({ database, platform }, reading) =>
+  saveOdometerReading(database, {
+    id: platform.createId(),
+    date: getClockDate(platform.clock, reading.at),
+    ...reading,
+  });
+
+/**
+ * Returns `{ odometerMi, source, isEstimate }` at the instant `toAt`, by
+ * default after every record: the latest reading plus the trips since.
+ * Returns null without a reading.
+ */
+export const getOdometer = async (
+  database,
+  { carId, toAt = Number.MAX_SAFE_INTEGER },
+) => {
+  const reading = await getLatestOdometerReading(database, { carId, toAt });
+  if (!reading) return null;
+  const { distanceMi } = await sumTripUsage(database, {
+    carId,
+    fromAt: reading.at,
+    toAt,
+  });
+  return {
+    odometerMi: reading.odometerMi + distanceMi,
+    source: reading.source,
+    isEstimate: distanceMi > 0,
+  };
+};
