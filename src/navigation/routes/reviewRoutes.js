@@ -1,0 +1,7 @@
+import { ReviewHistoryScreen } from "../../screens/ReviewHistoryScreen";
+import { WeeklyReviewScreen } from "../../screens/WeeklyReviewScreen";
+
+export const REVIEW_ROUTES = {
+  WeeklyReview: WeeklyReviewScreen,
+  ReviewHistory: ReviewHistoryScreen,
+};
