@@ -1,0 +1,75 @@
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { usePalette } from "../../contexts/PaletteContext";
+import { AppText } from "../common/AppText";
+import { Row } from "../common/Row";
+
+// Ordinary driving stays in the first part of the pedal's travel, so the bar magnifies it.
+const FULL_SCALE_PEDAL_PCT = 70;
+
+const getBarWidth = (pedalPct) =>
+  `${Math.min((pedalPct / FULL_SCALE_PEDAL_PCT) * 100, 100)}%`;
+
+const selectWholePedalPct = ({ pedalPct }) =>
+  pedalPct === null ? null : Math.round(pedalPct);
+
+export const PedalBar = ({ liveStore }) => {
+  const palette = usePalette();
+  const pedalPct = useStore(liveStore, selectWholePedalPct);
+  const thresholdPct = useStore(
+    liveStore,
+    (state) => state.glidePedalThresholdPct,
+  );
+  const pedalText = pedalPct === null ? "–" : `${pedalPct}%`;
+
+  return (
+    <View
+      accessible
+      aria-label={`Gas pedal: ${pedalText}`}
+      style={styles.container}
+    >
+      <View style={[styles.track, { backgroundColor: palette.track }]}>
+        {thresholdPct ? (
+          <View
+            style={[
+              styles.glideBand,
+              {
+                width: getBarWidth(thresholdPct),
+                backgroundColor: palette.success,
+              },
+            ]}
+          />
+        ) : null}
+        {pedalPct ? (
+          <View
+            style={[
+              styles.pedal,
+              { width: getBarWidth(pedalPct), backgroundColor: palette.text },
+            ]}
+          />
+        ) : null}
+      </View>
+      <Row style={styles.legend}>
+        <AppText variant="caption" color="successText" allowFontScaling={false}>
+          {thresholdPct ? "Glide zone" : ""}
+        </AppText>
+        <AppText variant="caption" allowFontScaling={false}>
+          {pedalPct === null ? "Gas pedal –" : "Gas pedal"}
+        </AppText>
+      </Row>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { gap: 2 },
+  track: {
+    height: 20,
+    justifyContent: "center",
+    borderRadius: 10,
+    overflow: "hidden",
+  },
+  glideBand: { position: "absolute", height: "100%" },
+  pedal: { height: 8, borderTopRightRadius: 4, borderBottomRightRadius: 4 },
+  legend: { justifyContent: "space-between", paddingHorizontal: 4 },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from "react-native";
+import { useFormatter } from "../../hooks/useFormatter";
+import { formatShare } from "../../utils/numberFormat";
+import { AppText } from "../common/AppText";
+import { Card } from "../common/Card";
+import { Row } from "../common/Row";
+
+const SummaryValue = ({ value, label }) => (
+  <View accessible aria-label={`${value} ${label}`} style={styles.column}>
+    <AppText variant="welcome" allowFontScaling={false}>
+      {value}
+    </AppText>
+    <AppText variant="secondary" allowFontScaling={false}>
+      {label}
+    </AppText>
+  </View>
+);
+
+export const StopSummaryCard = ({
+  summary: { distanceMi, mpg, fuelGal, evShare },
+}) => {
+  const formatter = useFormatter();
+  return (
+    <Card style={styles.card}>
+      <AppText
+        variant="section"
+        role="heading"
+        isCentered
+        allowFontScaling={false}
+      >
+        Trip so far
+      </AppText>
+      <Row gap={0}>
+        <SummaryValue
+          value={formatter.formatValue("distanceMi", distanceMi, {
+            fractionDigits: 1,
+          })}
+          label={formatter.getUnitLabel("distanceMi")}
+        />
+        <SummaryValue
+          value={
+            fuelGal === 0 ? "EV" : formatter.formatValue("economyMpg", mpg)
+          }
+          label={
+            fuelGal === 0 ? "no gas used" : formatter.getUnitLabel("economyMpg")
+          }
+        />
+        <SummaryValue value={formatShare(evShare)} label="electric" />
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flex: 1, justifyContent: "center", paddingHorizontal: 8 },
+  column: { flex: 1, alignItems: "center" },
+});
