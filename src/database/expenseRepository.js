@@ -1,6 +1,8 @@
-import { deleteRow, upsertRow } from "./rowMapping";
+import { MAX_COVERED_MONTH_COUNT } from "../constants/expenseCategories";
+import { deleteRow, updateRow, upsertRow } from "./rowMapping";
+import { SERVICE_RECORD_TABLE } from "./serviceRecordRepository";
 
-export const EXPENSE_TABLE = { name: "expenses" };
+const EXPENSE_TABLE = { name: "expenses" };
 
 export const upsertExpense = (database, expense) =>
   upsertRow(database, EXPENSE_TABLE, expense);
@@ -28,3 +30,35 @@ export const deleteServiceExpense = (database, serviceRecordId) =>
   database.run("DELETE FROM expenses WHERE serviceRecordId = ?", [
     serviceRecordId,
   ]);
+
+export const updateServiceCost = (database, serviceRecordId, costMinor) =>
+  updateRow(database, SERVICE_RECORD_TABLE, serviceRecordId, { costMinor });
+
+/** Returns a page of the car's expenses, newest first. A null `category` selects all. */
+export const listExpensePage = (database, { carId, category, offset, limit }) =>
+  database.all(
+    `SELECT * FROM expenses WHERE carId = ? ${category ? "AND category = ?" : ""}
+     ORDER BY date DESC, rowid DESC LIMIT ? OFFSET ?`,
+    [carId, ...(category ? [category] : []), limit, offset],
+  );
+
+/**
+ * Returns the car's expenses on or after `fromDate`, and the earlier premiums
+ * that may still cover it, oldest first.
+ */
+export const listExpensesSince = (database, { carId, fromDate }) =>
+  database.all(
+    `SELECT category, date, amountMinor, coveredMonthCount FROM expenses
+     WHERE carId = ?1 AND date >= date(?2, ?3)
+       AND (date >= ?2 OR coveredMonthCount > 1)
+     ORDER BY date`,
+    [carId, fromDate, `-${MAX_COVERED_MONTH_COUNT} months`],
+  );
+
+/** Returns the expenses of every car with its `carNickname`, oldest first. */
+export const listAllExpenses = (database) =>
+  database.all(
+    `SELECT expenses.*, cars.nickname AS carNickname
+     FROM expenses JOIN cars ON cars.id = expenses.carId
+     ORDER BY date, expenses.rowid`,
+  );

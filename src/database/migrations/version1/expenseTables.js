@@ -13,6 +13,6 @@ CREATE TABLE expenses (
   CHECK (coveredMonthCount IS NULL OR category IN ('insurance', 'tax')),
   CHECK (serviceRecordId IS NULL OR category = 'service')
 ) STRICT;
-CREATE INDEX expensesByCar ON expenses (carId, date, id);
-CREATE INDEX expensesByCategory ON expenses (carId, category, date, id);
+CREATE INDEX expensesByCar ON expenses (carId, date);
+CREATE INDEX expensesByCategory ON expenses (carId, category, date);
 `;

@@ -1,0 +1,3 @@
+import { MonthlyCostsScreen } from "../../screens/MonthlyCostsScreen";
+
+export const COST_ROUTES = { MonthlyCosts: MonthlyCostsScreen };

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { NoCarState } from "../components/common/NoCarState";
+import { QueryView } from "../components/common/QueryView";
+import { TabScreen } from "../components/common/TabScreen";
+import { CarCosts } from "../components/costs/CarCosts";
+import { ExpenseFormModal } from "../components/costs/ExpenseFormModal";
+import { useSelectedCar } from "../hooks/useSelectedCar";
+
+export const CostsScreen = () => {
+  const carQuery = useSelectedCar();
+  const [editedExpense, setEditedExpense] = useState(null);
+
+  return (
+    <TabScreen title="Costs" isScrollable={!carQuery.data}>
+      <QueryView query={carQuery}>
+        {(car) =>
+          car ? (
+            <CarCosts carId={car.id} onOpenExpense={setEditedExpense} />
+          ) : (
+            <NoCarState
+              icon="wallet-outline"
+              title="See what your car really costs"
+              message="Connect your adapter to add your car. Then keep fuel, insurance, service and tax in one place."
+            />
+          )
+        }
+      </QueryView>
+      {editedExpense ? (
+        <ExpenseFormModal
+          expense={editedExpense}
+          onClose={() => setEditedExpense(null)}
+        />
+      ) : null}
+    </TabScreen>
+  );
+};
