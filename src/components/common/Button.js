@@ -8,6 +8,7 @@ import { Touchable } from "./Touchable";
 /** `variant` is "filled", "outline" or "plain"; `tone` is "primary" or "error". */
 export const Button = ({
   label,
+  accessibilityLabel = label,
   icon,
   variant = "filled",
   tone = "primary",
@@ -25,7 +26,7 @@ export const Button = ({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={() => onPress()}
