@@ -1,0 +1,46 @@
+import { z } from "zod";
+import { preferenceSchema } from "../preferences/preferenceSchema";
+
+export const BACKUP_FORMAT = "feathermile-backup";
+
+// About 18 years of one hour of driving a day.
+export const MAX_FILE_BYTES = 2e9;
+// The largest values written, a sample block or a long trip's route, take under 0.5 MB.
+export const MAX_VALUE_BYTES = 2e6;
+// The format itself nests four levels deep.
+export const MAX_NESTING_DEPTH = 8;
+
+// Beyond these, adding a service interval or a UTC offset can yield an invalid Date.
+const MAX_DATE = "2999-12-31";
+export const instantSchema = z.int().min(0).max(Date.parse(MAX_DATE));
+export const calendarDateSchema = z.iso
+  .date()
+  .refine((date) => date <= MAX_DATE);
+
+/** Returns the preferences that describe this phone, which a restore keeps. */
+export const pickDevicePreferences = ({
+  adapter,
+  hasCompletedOnboarding,
+  hasRequestedNotifications,
+}) => ({ adapter, hasCompletedOnboarding, hasRequestedNotifications });
+
+/** The preferences in a backup. A restore takes `lastBackupAt` from `createdAt`. */
+export const settingsSchema = preferenceSchema.omit({
+  adapter: true,
+  hasCompletedOnboarding: true,
+  hasRequestedNotifications: true,
+  lastBackupAt: true,
+});
+
+/** The header is every top-level property except `tables`. */
+export const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  schemaVersion: z.int().min(1),
+  appVersion: z.string(),
+  createdAt: instantSchema,
+  settings: settingsSchema,
+  rowCounts: z.record(z.string(), z.int().min(0)),
+  sampleColumns: z.array(z.string()),
+});
+
+export const HEADER_KEYS = Object.keys(headerSchema.shape);
