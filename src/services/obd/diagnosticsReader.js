@@ -1,0 +1,110 @@
+import { collectBroadcastReplies } from "./broadcastReader";
+import {
+  BATTERY_HEADER,
+  ENGINE_REPLY_ID,
+  getReplyId,
+  HYBRID_REPLY_ID,
+  TNGA_BATTERY_HEADER,
+  TNGA_ENGINE_HEADER,
+} from "./ecuAddresses";
+import { isParameterSupported } from "./parameterSupport";
+import { decodeMonitorStatus } from "./readinessDecoder";
+import { isRefusal, retryUntilOk } from "./replyStatus";
+import { FAMILIES } from "./signals/families";
+import { decodeTroubleCodes } from "./troubleCodeDecoder";
+
+// An ECU may announce "response pending" and take 5 s more.
+const CODE_TIMEOUT_MS = 7000;
+const EMISSION_REPLY_IDS = [ENGINE_REPLY_ID, HYBRID_REPLY_ID];
+const ECU_BY_REPLY_ID = {
+  [ENGINE_REPLY_ID]: "engine",
+  [getReplyId(TNGA_ENGINE_HEADER)]: "engine",
+  [getReplyId(BATTERY_HEADER)]: "battery",
+  [getReplyId(TNGA_BATTERY_HEADER)]: "battery",
+};
+
+// The motor and brake ECUs also answer broadcasts; they count as the hybrid system.
+const getEcuName = (replyId) => ECU_BY_REPLY_ID[replyId] ?? "hybrid";
+
+/** Returns the `codes` in `messages`, and as `failedEcus` the `requiredReplyIds` without a valid one. */
+const summarizeReplies = (messages, requiredReplyIds) => ({
+  codes: Object.entries(messages).flatMap(([replyId, payload]) =>
+    (decodeTroubleCodes(payload) ?? []).map(({ code, status }) => ({
+      code,
+      ecu: getEcuName(replyId),
+      status,
+    })),
+  ),
+  failedEcus: requiredReplyIds
+    .filter((replyId) => decodeTroubleCodes(messages[replyId] ?? "") === null)
+    .map(getEcuName),
+});
+
+const broadcastCodeRequest = (session, request) =>
+  collectBroadcastReplies(session, {
+    request,
+    timeoutMs: CODE_TIMEOUT_MS,
+    expectedReplyIds: EMISSION_REPLY_IDS,
+  });
+
+const readStoredCodes = async (session) => {
+  const { messages } = await broadcastCodeRequest(session, "03");
+  return summarizeReplies(messages, EMISSION_REPLY_IDS);
+};
+
+/** Older cars lack services 07 or 0A, so only a transmission fault is a failure. */
+const readOptionalCodes = async (session, request) => {
+  const { status, messages } = await broadcastCodeRequest(session, request);
+  const hasFailed = status !== "ok" && !isRefusal(status);
+  return summarizeReplies(messages, hasFailed ? EMISSION_REPLY_IDS : []);
+};
+
+const readManufacturerCodes = async (session, { header, request }) => {
+  const { messages } = await retryUntilOk(() =>
+    session.sendRequest({ header, request, timeoutMs: CODE_TIMEOUT_MS }),
+  );
+  return summarizeReplies(messages, [getReplyId(header)]);
+};
+
+const readMonitorStatus = async (session) => {
+  const { messages } = await collectBroadcastReplies(session, {
+    request: "0101",
+    expectedReplyIds: [ENGINE_REPLY_ID],
+  });
+  return decodeMonitorStatus(messages[ENGINE_REPLY_ID] ?? "");
+};
+
+const listManufacturerRequests = (capabilities) =>
+  FAMILIES[capabilities.family].troubleCodeRequests.filter(
+    ({ prerequisite }) =>
+      !prerequisite || isParameterSupported(prerequisite, capabilities),
+  );
+
+const removeDuplicateCodes = (codes) => [
+  ...new Map(
+    codes.map((entry) => [Object.values(entry).join(), entry]),
+  ).values(),
+];
+
+/**
+ * Resolves to `{ codes, failedEcus, milOn, readiness }`. Each code is
+ * `{ code, ecu, status }`. The emission services miss hybrid faults, so each
+ * ECU is also asked directly; `failedEcus` names those whose list may be
+ * incomplete.
+ */
+export const readDiagnostics = async (session, capabilities) => {
+  const monitorStatus = await readMonitorStatus(session);
+  const results = [
+    await readStoredCodes(session),
+    await readOptionalCodes(session, "07"),
+    await readOptionalCodes(session, "0A"),
+  ];
+  for (const target of listManufacturerRequests(capabilities)) {
+    results.push(await readManufacturerCodes(session, target));
+  }
+  return {
+    codes: removeDuplicateCodes(results.flatMap(({ codes }) => codes)),
+    failedEcus: [...new Set(results.flatMap(({ failedEcus }) => failedEcus))],
+    ...monitorStatus,
+  };
+};
