@@ -31,6 +31,8 @@ module.exports = {
       "relay",
       "config",
     ]),
+    buildNodeProject("e2e", ["e2e"]),
+    buildNodeProject("release", ["release"]),
     buildNodeProject("recorded", ["recorded"]),
     buildNativeProject("ios", ["recordedScreens"], "recordedScreens"),
     buildNativeProject("ios", [
