@@ -1,0 +1,42 @@
+import {
+  BASIC_AT_COMMANDS,
+  defineSetter,
+  FACTORY_SETTINGS,
+} from "../../../src/services/demo/elm327Interpreter";
+
+const GENERAL_COMMANDS = [
+  { pattern: /^ATD$/, run: () => ({ settings: FACTORY_SETTINGS }) },
+  { pattern: /^ATDPN$/, run: ({ protocol }) => ({ lines: [protocol] }) },
+  // Accepted without effect, because commandsPerSecond sets all timing.
+  { pattern: /^AT(AT[0-2]|ST[0-9A-F]{2})$/, run: () => ({}) },
+];
+
+// Without an argument, these commands clear their setting.
+const ADDRESSING_COMMANDS = [
+  defineSetter(/^ATCRA([0-9A-FX]{3})?$/, "receiveFilter"),
+  defineSetter(/^ATAR$/, "receiveFilter"),
+  defineSetter(/^ATCEA([0-9A-F]{2})?$/, "extendedAddress"),
+  defineSetter(/^ATTA([0-9A-F]{2})$/, "testerAddress"),
+];
+
+const FLOW_CONTROL_COMMANDS = [
+  defineSetter(/^ATFCSH([0-7][0-9A-F]{2})$/, "flowControlHeader"),
+  defineSetter(/^ATFCSD((?:[0-9A-F]{2}){1,5})$/, "flowControlData"),
+  defineSetter(/^ATFCSM0$/, "hasCustomFlowControl", () => false),
+  {
+    // The chip refuses this mode until both header and data are defined.
+    pattern: /^ATFCSM1$/,
+    run: (settings) =>
+      settings.flowControlHeader && settings.flowControlData
+        ? { settings: { ...settings, hasCustomFlowControl: true } }
+        : { lines: ["?"] },
+  },
+];
+
+/** Returns the AT commands that an adapter with `adapterLimits` understands. */
+export const listAtCommands = (adapterLimits) => [
+  ...BASIC_AT_COMMANDS,
+  ...GENERAL_COMMANDS,
+  ...ADDRESSING_COMMANDS,
+  ...(adapterLimits.supportsFlowControl ? FLOW_CONTROL_COMMANDS : []),
+];
