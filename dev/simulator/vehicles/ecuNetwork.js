@@ -10,6 +10,8 @@ import { encodeUdsCodes } from "./commonEncoders";
 import { STANDARD_PID_ENCODERS } from "./standardPidEncoders";
 
 const POSITIVE_RESPONSE_OFFSET = 0x40;
+// Trouble codes follow the service byte directly: 13B0 is answered with 53 00.
+const SERVICE_WITHOUT_ECHO = "13";
 const UDS_CODE_REQUEST = /^1902(..)$/;
 const SERVICE_NOT_SUPPORTED = "11";
 const IDENTIFIER_NOT_SUPPORTED = { 21: "12", 22: "31" };
@@ -22,7 +24,8 @@ const answerIdentifiers = (ecu, request, state) => {
       : [request.slice(2)];
   const sections = identifiers.map((identifier) => {
     const data = ecu.encoders?.[service + identifier]?.(state);
-    return data ? identifier + data : null;
+    if (!data) return null;
+    return service === SERVICE_WITHOUT_ECHO ? data : identifier + data;
   });
   if (sections.length === 0 || sections.includes(null)) return null;
   const responseService = parseInt(service, 16) + POSITIVE_RESPONSE_OFFSET;
