@@ -22,4 +22,11 @@ CREATE TABLE samples (
   hardBrakeEvent INTEGER,
   PRIMARY KEY (tripKey, t)
 ) STRICT, WITHOUT ROWID;
+
+-- What closing an interrupted trip needs and its samples do not hold.
+-- A row exists only while its trip is recording.
+CREATE TABLE tripCheckpoints (
+  tripId TEXT NOT NULL PRIMARY KEY REFERENCES trips (id) ON DELETE CASCADE,
+  healthResult TEXT NOT NULL
+) STRICT;
 `;

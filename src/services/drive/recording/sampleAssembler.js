@@ -1,0 +1,71 @@
+import { createPedalCalibration } from "./pedalCalibration";
+
+export const SPEED_EXPIRY_MS = 3000;
+
+// How long a value holds without a new reading: a few of its poll intervals.
+const EXPIRY_MS_BY_SIGNAL = {
+  speedKmh: SPEED_EXPIRY_MS,
+  rpm: 3000,
+  fuelRateLph: 3000,
+  pedalPct: 3000,
+  brakeDemandNm: 1500,
+  regenOperationNm: 1500,
+  battCurrentA: 5000,
+  battVoltageV: 5000,
+  coolantC: 45_000,
+  socPct: 45_000,
+  acOn: 90_000,
+  ambientC: 180_000,
+  battTempC: 180_000,
+};
+const SIGNALS = Object.keys(EXPIRY_MS_BY_SIGNAL);
+
+const collectSignals = (getValue) => {
+  // No car is known to report brake pressure in physical units.
+  const signals = { brakePressure: null };
+  for (const signal of SIGNALS) signals[signal] = getValue(signal);
+  signals.engineOn = signals.rpm === null ? null : signals.rpm > 0;
+  return signals;
+};
+
+export const UNKNOWN_SIGNALS = collectSignals(() => null);
+
+/** Merges the readings of one connection, each with a few signals, into the signals of a sample. */
+export const createSampleAssembler = () => {
+  const calibratePedal = createPedalCalibration();
+  const latestBySignal = {};
+
+  const addValue = (signal, value, monotonicMs) => {
+    if (value !== null) {
+      const expiresMs = monotonicMs + EXPIRY_MS_BY_SIGNAL[signal];
+      latestBySignal[signal] = { value, expiresMs, hasFailedSince: false };
+    } else if (signal in latestBySignal) {
+      latestBySignal[signal].hasFailedSince = true;
+    }
+  };
+
+  const getValue = (signal, nowMs) => {
+    const latest = latestBySignal[signal];
+    return latest && nowMs < latest.expiresMs ? latest.value : null;
+  };
+
+  return {
+    addReading: ({ values, monotonicMs }) => {
+      for (const [signal, value] of Object.entries(values)) {
+        if (signal === "pedalSensorPct") {
+          addValue("pedalPct", calibratePedal(value), monotonicMs);
+        } else if (signal in EXPIRY_MS_BY_SIGNAL) {
+          addValue(signal, value, monotonicMs);
+        }
+      }
+    },
+    /** Holds each value until it expires, so that one lost reply blanks no tile and loses no distance. */
+    getLiveSignals: (nowMs) =>
+      collectSignals((signal) => getValue(signal, nowMs)),
+    /** Like `getLiveSignals`, with null where the latest request was refused or timed out. */
+    getStoredSignals: (nowMs) =>
+      collectSignals((signal) =>
+        latestBySignal[signal]?.hasFailedSince ? null : getValue(signal, nowMs),
+      ),
+  };
+};

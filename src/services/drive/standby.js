@@ -1,0 +1,50 @@
+import { MS_PER_MINUTE } from "../../utils/units";
+
+// Time to open the app, switch to navigation and turn the car on.
+const CONNECTING_STANDBY_MS = 2 * MS_PER_MINUTE;
+// After these ends of a trip, a car may still be on and drive off.
+const STANDBY_MS_BY_END_REASON = {
+  idle: 30 * MS_PER_MINUTE,
+  carChanged: CONNECTING_STANDBY_MS,
+  noData: CONNECTING_STANDBY_MS,
+};
+// Android often fails the first attempt. After two, the car is not nearby.
+const MAX_FAILURE_COUNT = 2;
+
+/**
+ * Standby is the limited time without a trip in which one is expected. Like a
+ * trip, it keeps location updates and the connection running in the background.
+ */
+export const createStandby = ({ deadlines, onChange }) => {
+  let cancelTimeout = null;
+
+  const stop = () => {
+    cancelTimeout?.();
+    cancelTimeout = null;
+    onChange();
+  };
+
+  const start = (durationMs) => {
+    cancelTimeout?.();
+    cancelTimeout = deadlines.schedule(stop, durationMs);
+    onChange();
+  };
+
+  return {
+    isActive: () => cancelTimeout !== null,
+    stop,
+    handleConnecting: () => start(CONNECTING_STANDBY_MS),
+    handleAttemptEnded: ({ outcome, failureCount, wasConnected }) => {
+      const isTripUnlikely =
+        outcome === "ignitionOff"
+          ? wasConnected
+          : failureCount >= MAX_FAILURE_COUNT;
+      if (isTripUnlikely) stop();
+    },
+    handleTripEnded: (reason) => {
+      if (reason in STANDBY_MS_BY_END_REASON)
+        start(STANDBY_MS_BY_END_REASON[reason]);
+      else stop();
+    },
+  };
+};
