@@ -17,11 +17,12 @@ export const updateServicePartName = (database, partId, partName) =>
     partId,
   ]);
 
-/** Returns the newest `limit` records of the car, newest first. */
-export const listServiceRecords = (database, { carId, limit }) =>
+/** Returns the newest `limit` records of the car, or of its part `partId`, newest first. */
+export const listServiceRecords = (database, { carId, partId = null, limit }) =>
   database.all(
-    `SELECT * FROM serviceRecords WHERE carId = ? ${NEWEST_FIRST} LIMIT ?`,
-    [carId, limit],
+    `SELECT * FROM serviceRecords
+     WHERE carId = ? AND (? IS NULL OR partId = ?) ${NEWEST_FIRST} LIMIT ?`,
+    [carId, partId, partId, limit],
   );
 
 /** Returns the newest record of each of the car's parts that has one. */

@@ -8,7 +8,7 @@ export const COMPARED_READING_COUNT = 5;
 // A pack does not age measurably in less time.
 const MIN_COMPARISON_SPAN_MS = 30 * MS_PER_DAY;
 // More than the band's width and the scatter can explain together.
-export const RISING_RESISTANCE_SHARE = 0.25;
+const RISING_RESISTANCE_SHARE = 0.25;
 
 /** Returns the lower bound of the temperature band of `battTempC`, or null when it is unknown. */
 export const getTemperatureBandC = (battTempC) =>
@@ -22,10 +22,11 @@ const getMedianOf = (readings, field) =>
 
 /**
  * Compares the `oldestReadings` and `newestReadings` of one temperature band.
- * Returns `{ baselineMOhm, changeShare, isRising }`, or null while the two
- * groups overlap or lie too close together.
+ * Returns `{ changeShare, limitMOhm, isRising }`, or null while the two
+ * groups are too small, overlap or lie too close together.
  */
 export const compareResistances = (oldestReadings, newestReadings) => {
+  if (oldestReadings.length < COMPARED_READING_COUNT) return null;
   const baselineEndAt = Math.max(...oldestReadings.map(({ at }) => at));
   if (newestReadings.some(({ at }) => at <= baselineEndAt)) return null;
   const spanMs =
@@ -36,8 +37,8 @@ export const compareResistances = (oldestReadings, newestReadings) => {
   const changeShare =
     getMedianOf(newestReadings, "resistanceMOhm") / baselineMOhm - 1;
   return {
-    baselineMOhm,
     changeShare,
+    limitMOhm: baselineMOhm * (1 + RISING_RESISTANCE_SHARE),
     isRising: changeShare > RISING_RESISTANCE_SHARE,
   };
 };

@@ -13,6 +13,15 @@ export const recordOdometer = ({ database, platform }, reading) =>
     ...reading,
   });
 
+/** Stores the `odometerMi` that the driver reads from the dashboard now. */
+export const enterOdometer = (services, { carId, odometerMi }) =>
+  recordOdometer(services, {
+    carId,
+    at: services.platform.clock.getTimeMs(),
+    odometerMi,
+    source: "driver",
+  });
+
 /**
  * Returns `{ odometerMi, source, isEstimate }` at the instant `toAt`, by
  * default after every record: the latest reading plus the trips since.

@@ -18,3 +18,18 @@ export const buildReferenceMpgSchema = (formatter, { isOptional }) =>
     max: 100,
     isOptional,
   });
+
+export const buildTankSizeSchema = (formatter) =>
+  buildQuantitySchema(formatter, "volumeGal", {
+    min: 5,
+    max: 40,
+    isOptional: true,
+  });
+
+export const buildOdometerSchema = (formatter, { isOptional }) =>
+  buildQuantitySchema(formatter, "distanceMi", {
+    min: 0,
+    max: 999_999,
+    fractionDigits: 0,
+    isOptional,
+  });

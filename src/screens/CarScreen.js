@@ -1,0 +1,9 @@
+import { CarOverviewView } from "../components/car/CarOverviewView";
+import { SelectedCarView } from "../components/car/SelectedCarView";
+import { TabScreen } from "../components/common/TabScreen";
+
+export const CarScreen = () => (
+  <TabScreen title="Car">
+    <SelectedCarView>{(car) => <CarOverviewView car={car} />}</SelectedCarView>
+  </TabScreen>
+);

@@ -1,0 +1,9 @@
+import { DiagnosticsView } from "../components/car/DiagnosticsView";
+import { SelectedCarView } from "../components/car/SelectedCarView";
+import { StackScreen } from "../components/common/StackScreen";
+
+export const DiagnosticsScreen = () => (
+  <StackScreen title="Diagnostics">
+    <SelectedCarView>{(car) => <DiagnosticsView car={car} />}</SelectedCarView>
+  </StackScreen>
+);

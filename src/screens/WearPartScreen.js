@@ -1,0 +1,11 @@
+import { SelectedCarView } from "../components/car/SelectedCarView";
+import { StackScreen } from "../components/common/StackScreen";
+import { WearPartView } from "../components/maintenance/WearPartView";
+
+export const WearPartScreen = ({ route }) => (
+  <StackScreen title="Part">
+    <SelectedCarView>
+      {(car) => <WearPartView carId={car.id} partId={route.params.partId} />}
+    </SelectedCarView>
+  </StackScreen>
+);

@@ -1,0 +1,48 @@
+import { updateServicePartName } from "../../database/serviceRecordRepository";
+import {
+  insertWearPart,
+  listWearParts,
+  updateWearPart,
+} from "../../database/wearPartRepository";
+import { listDefaultParts } from "./defaultParts";
+
+export const listMissingDefaultParts = (car, parts) =>
+  listDefaultParts(car).filter(
+    ({ templateKey }) =>
+      !parts.some((part) => part.templateKey === templateKey),
+  );
+
+/** Adds the default parts that `car` does not have. */
+export const addDefaultParts = ({ database, platform }, car) =>
+  database.transact(async (transaction) => {
+    const parts = await listWearParts(transaction, car.id);
+    for (const defaultPart of listMissingDefaultParts(car, parts)) {
+      await insertWearPart(transaction, {
+        id: platform.createId(),
+        carId: car.id,
+        ...defaultPart,
+      });
+    }
+  });
+
+/** Saves the part form's `values` to the part `partId`, or to a new part of `carId` without one. */
+export const saveWearPart = (
+  { database, platform },
+  { carId, partId, values },
+) =>
+  database.transact(async (transaction) => {
+    if (partId) {
+      await updateWearPart(transaction, partId, values);
+      await updateServicePartName(transaction, partId, values.name);
+    } else {
+      const id = platform.createId();
+      await insertWearPart(transaction, { id, carId, ...values });
+    }
+  });
+
+/** Records that the brake pad part `partId` is `wearPct` worn now. */
+export const setPadWear = ({ database, platform }, { partId, wearPct }) =>
+  updateWearPart(database, partId, {
+    wearPct,
+    wearSetAt: platform.clock.getTimeMs(),
+  });
