@@ -1,6 +1,6 @@
 import vinPatterns from "../../assets/data/vinPatterns.json";
 
-const VIN_FORMAT = /^[A-HJ-NPR-Z0-9]{17}$/;
+export const VIN_FORMAT = /^[A-HJ-NPR-Z0-9]{17}$/;
 const YEAR_CODES = "123456789ABCDEFGHJKLMNPRSTVWXY";
 const FIRST_CODED_YEAR = 2001;
 // From this year on, position 7 is a letter, which tells the 30-year cycles apart.
