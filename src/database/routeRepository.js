@@ -55,3 +55,14 @@ export const listEarlierRuns = (database, trip, limit) =>
      ORDER BY startAt DESC LIMIT ?`,
     [trip.routeId, trip.carId, trip.startAt, limit],
   );
+
+/** Returns `{ id, name, runCount, latestTripId }` for each route that `carId` has driven, most driven first. */
+export const listDrivenRoutes = (database, carId) =>
+  // With MAX(), SQLite takes the bare column trips.id from the row holding the maximum.
+  database.all(
+    `SELECT routes.id, routes.name, COUNT(*) AS runCount,
+            trips.id AS latestTripId, MAX(startAt) AS latestStartAt
+     FROM routes JOIN trips ON trips.routeId = routes.id AND trips.carId = ?
+     GROUP BY routes.id ORDER BY runCount DESC, latestStartAt DESC`,
+    [carId],
+  );

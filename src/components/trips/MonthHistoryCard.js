@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { useFormatter } from "../../hooks/useFormatter";
+import { formatCalendarDate } from "../../utils/calendarDates";
+import { Card } from "../common/Card";
+import { ChoiceChips } from "../common/ChoiceChips";
+import { Notice } from "../common/Notice";
+import { TrendChart } from "../common/TrendChart";
+
+const MEASURES = [
+  { value: "mpg", label: "Economy", quantity: "economyMpg" },
+  { value: "costMinor", label: "Cost", quantity: "moneyMinor" },
+  { value: "distanceMi", label: "Distance", quantity: "distanceMi" },
+];
+
+/** Charts the monthly sums in `history`, oldest first, and highlights the last one. */
+export const MonthHistoryCard = ({ history }) => {
+  const formatter = useFormatter();
+  const [field, setField] = useState("mpg");
+  if (history.length < 2) {
+    return (
+      <Notice message="There are no trips in the year before this month to compare it with." />
+    );
+  }
+
+  const { label, quantity } = MEASURES.find(({ value }) => value === field);
+  const rows = history.map((sums) => ({
+    month: formatCalendarDate(sums.monthStart, "MMM"),
+    value: formatter.convertToDisplay(quantity, sums[field]),
+    valueText: formatter.formatQuantity(quantity, sums[field]),
+  }));
+  const rowTexts = rows.map(({ month, valueText }) => `${month} ${valueText}`);
+
+  return (
+    <Card>
+      <ChoiceChips
+        label="Chart"
+        options={MEASURES}
+        value={field}
+        onChange={setField}
+      />
+      <TrendChart
+        type="bar"
+        data={rows}
+        xKey="month"
+        yKey="value"
+        getPointTone={(row) => (row === rows.at(-1) ? "primary" : "track")}
+        unitLabel={formatter.getUnitLabel(quantity)}
+        description={`${label} by month: ${rowTexts.join(", ")}`}
+      />
+    </Card>
+  );
+};

@@ -1,0 +1,24 @@
+import { useOnlineMaps } from "../../../hooks/useOnlineMaps";
+import { RouteDrawing } from "./RouteDrawing";
+import { StreetMap } from "./StreetMap";
+
+const NO_INSETS = { top: 0, bottom: 0 };
+
+/**
+ * Fills its parent with the route of a trip `detail`: on the street map when
+ * that is available, else as a drawing. `insets` are the heights that other
+ * views cover. Pins respond to taps only when `isInteractive`.
+ */
+export const RouteMap = ({
+  detail,
+  insets = NO_INSETS,
+  isInteractive = false,
+}) => {
+  const { maps } = useOnlineMaps();
+  const mapProps = { detail, insets, isInteractive };
+  return maps ? (
+    <StreetMap maps={maps} {...mapProps} />
+  ) : (
+    <RouteDrawing {...mapProps} />
+  );
+};
