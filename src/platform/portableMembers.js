@@ -1,0 +1,28 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import * as SplashScreen from "expo-splash-screen";
+import { openDatabaseAsync } from "expo-sqlite";
+import { appState } from "./appState";
+import { keepAwake } from "./keepAwake";
+import { speech } from "./speech";
+
+/**
+ * The platform members that need no hardware, permission or key.
+ *
+ * - `openDatabase(name)` resolves to an expo-sqlite handle, of which the app
+ *   uses `execAsync`, `runAsync`, `getFirstAsync`, `getAllAsync` and `closeAsync`.
+ * - `keyValueStorage` has the async `getItem`, `setItem` and `removeItem`.
+ * - `createId()` returns a random UUID.
+ * - `hideSplashScreen()` reveals the app once its first screen can be drawn.
+ */
+export const portableMembers = {
+  openDatabase: (name) => openDatabaseAsync(name),
+  keyValueStorage: AsyncStorage,
+  createId: () => randomUUID(),
+  hideSplashScreen: () => SplashScreen.hide(),
+  appVersion: Constants.expoConfig.version,
+  appState,
+  keepAwake,
+  speech,
+};
