@@ -4,7 +4,6 @@ const buildNodeProject = (displayName, directories) => ({
   displayName,
   testEnvironment: "node",
   testMatch: directories.map((name) => `<rootDir>/test/${name}/**/*.test.js`),
-  transform: { "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
 });
 
 const buildNativeProject = (
