@@ -1,4 +1,4 @@
-const DEFAULT_POSITION = { lat: 42.2808, lng: -83.743 };
+export const DEFAULT_POSITION = { lat: 42.2808, lng: -83.743 };
 
 /**
  * Returns a location provider that reports the fixes given to `emitFix`. As on

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { version } from "../../package.json";
+import { createAdapterSimulator } from "../simulator/adapterSimulator";
 import { FakeDatePickerModal } from "./fakeComponents";
 import {
   createFakeAppState,
@@ -11,22 +12,9 @@ import { createFakeFiles } from "./fakeFiles";
 import { createFakeLocation } from "./fakeLocation";
 import { createFakePermissions } from "./fakePermissions";
 import { createFakeReminderScheduler } from "./fakeReminderScheduler";
+import { addPermissionCheck } from "./permissionCheckedLink";
 import { createSqlJsOpener } from "./sqlJsDatabase";
 import { createVirtualClock } from "./virtualClock";
-
-const createLazyAdapterLink = (clock) => {
-  let link;
-  const getLink = () =>
-    (link ??= require("../simulator/adapterSimulator").createAdapterSimulator({
-      clock,
-    }).adapterLink);
-  return Object.fromEntries(
-    ["startScan", "connect", "write", "disconnect"].map((name) => [
-      name,
-      (...parameters) => getLink()[name](...parameters),
-    ]),
-  );
-};
 
 const createFakeKeyValueStorage = () => {
   const valuesByKey = new Map();
@@ -66,7 +54,10 @@ export const createFakePlatform = (overrides = {}) => {
     permissions = createFakePermissions(),
     network = createFakeNetwork(),
     appState = createFakeAppState(),
-    adapterLink = createLazyAdapterLink(clock),
+    adapterLink = addPermissionCheck(
+      createAdapterSimulator({ clock }).adapterLink,
+      permissions,
+    ),
     ...otherOverrides
   } = overrides;
 

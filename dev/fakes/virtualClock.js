@@ -1,4 +1,5 @@
-import { setImmediate, setTimeout } from "node:timers/promises";
+// Read at load time, so that Jest's fake timers do not replace them.
+const { setImmediate, setTimeout } = globalThis;
 
 const DEFAULT_START_TIME_MS = Date.UTC(2027, 0, 6, 17);
 // Limits that turn a hang in `runUntilSettled` into an error.
@@ -7,16 +8,18 @@ const MAX_IO_POLL_COUNT = 2000;
 const IO_POLL_INTERVAL_MS = 5;
 
 // The microtask queue is empty by the time an immediate runs.
-const flushPromises = () => setImmediate();
+const waitForImmediate = () => new Promise((resolve) => setImmediate(resolve));
 
 /**
  * Returns a platform clock whose time moves only in `advance` and
  * `runUntilSettled`. Timers run in due order, and all promise chains settle
- * between two timers.
+ * between two timers. Outside Node, pass a `flushPromises` that resolves in a
+ * later macrotask.
  */
 export const createVirtualClock = ({
   startTimeMs = DEFAULT_START_TIME_MS,
   utcOffsetMin = 0,
+  flushPromises = waitForImmediate,
 } = {}) => {
   const sortedTimers = [];
   let monotonicMs = 0;
@@ -66,7 +69,9 @@ export const createVirtualClock = ({
         await runNextTimer();
       } else {
         ioPollCount += 1;
-        await setTimeout(IO_POLL_INTERVAL_MS);
+        await new Promise((resolve) =>
+          setTimeout(resolve, IO_POLL_INTERVAL_MS),
+        );
       }
     }
     return promise;
