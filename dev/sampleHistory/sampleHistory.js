@@ -1,0 +1,115 @@
+import { findCarByVin, insertCar } from "../../src/database/carRepository";
+import { listPlaces } from "../../src/database/placeRepository";
+import { sumTrips } from "../../src/database/tripRepository";
+import { savePlace } from "../../src/services/places/placeEditing";
+import { getModelProfile } from "../../src/services/vehicle/modelTable";
+import { decodeVin } from "../../src/services/vehicle/vinDecoder";
+import { addCalendarMonths, getTodayDate } from "../../src/utils/calendarDates";
+import { MS_PER_HOUR } from "../../src/utils/units";
+import { createSeededRandom } from "../simulator/seededRandom";
+import { addSampleCarRecords } from "./carRecords";
+import { addSampleExpenses } from "./expenseRecords";
+import { generateRecording, saveRecording } from "./generatedTrips";
+import { SAMPLE_PLACES } from "./roads";
+import { SAMPLE_CARS } from "./sampleCars";
+import { getFuelPriceMilli, planTrips } from "./tripPlans";
+
+// Only the backup reads the samples of an ended trip, and storing all of them is slow.
+const SAMPLED_TRIP_COUNT = 3;
+// Halves the load time, and still fills the 2 s window of the speed history.
+const UNSTORED_SAMPLE_INTERVAL_SEC = 2;
+
+const addMissingPlaces = async (services) => {
+  const places = await listPlaces(services.database);
+  for (const place of SAMPLE_PLACES) {
+    if (!places.some(({ name }) => name === place.name)) {
+      await savePlace(services, place);
+    }
+  }
+};
+
+const findOrAddCar = async (
+  { database, platform },
+  { vin, family, nickname },
+  fromDate,
+) => {
+  const pairedCar = await findCarByVin(database, vin);
+  if (pairedCar) return pairedCar;
+  const { make, model, year } = decodeVin(vin);
+  const identity = { vin, make, model, year, family };
+  const car = {
+    ...identity,
+    id: platform.createId(),
+    nickname,
+    fuelPriceMilli: getFuelPriceMilli(platform.clock.getTimeMs()),
+    tankGal: getModelProfile(identity).tankGal,
+    referenceMpg: null,
+    // The first connection probes a car without capabilities.
+    capabilities: null,
+    createdAt: Date.parse(fromDate),
+  };
+  await insertCar(database, car);
+  return car;
+};
+
+const addTrips = async (services, car, { roundTrips, seed }, period) => {
+  const { clock } = services.platform;
+  const random = createSeededRandom(seed).getFraction;
+  const plans = planTrips(clock, { roundTrips, ...period }, random).filter(
+    ({ startAt }) => startAt < clock.getTimeMs() - MS_PER_HOUR,
+  );
+  const trips = [];
+  for (const [index, plan] of plans.entries()) {
+    const shouldStoreSamples = index >= plans.length - SAMPLED_TRIP_COUNT;
+    const sampleIntervalSec = shouldStoreSamples
+      ? 1
+      : UNSTORED_SAMPLE_INTERVAL_SEC;
+    const recording = generateRecording(
+      { car, plan, sampleIntervalSec },
+      random,
+    );
+    trips.push(
+      await saveRecording(services, {
+        car,
+        plan,
+        recording,
+        shouldStoreSamples,
+      }),
+    );
+  }
+  return trips;
+};
+
+/** Adds the history of `sampleCar`, unless its first month already has trips, and returns the Car. */
+const addCarHistory = async (services, sampleCar) => {
+  const toDate = getTodayDate(services.platform.clock);
+  const fromDate = addCalendarMonths(toDate, -sampleCar.monthCount);
+  const car = await findOrAddCar(services, sampleCar, fromDate);
+  const { tripCount } = await sumTrips(services.database, {
+    carId: car.id,
+    toDate: addCalendarMonths(fromDate, 1),
+  });
+  if (tripCount > 0) return car;
+
+  const trips = await addTrips(services, car, sampleCar, { fromDate, toDate });
+  await addSampleCarRecords(services, { car, trips });
+  await addSampleExpenses(services, { car, trips });
+  return car;
+};
+
+/**
+ * Adds two cars with their places, trips, health records and expenses up to
+ * now, in one transaction, and selects the first car. A second call adds nothing.
+ */
+export const loadSampleHistory = async (services) => {
+  const [firstCar] = await services.database.transact(async (database) => {
+    const transactionServices = { ...services, database };
+    await addMissingPlaces(transactionServices);
+    const cars = [];
+    for (const sampleCar of SAMPLE_CARS) {
+      cars.push(await addCarHistory(transactionServices, sampleCar));
+    }
+    return cars;
+  });
+  await services.preferences.update({ selectedCarId: firstCar.id });
+};
