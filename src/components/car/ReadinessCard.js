@@ -37,6 +37,15 @@ const OUTLOOKS = {
 
 const MONITOR_LABELS = {
   misfire: "Misfires",
+  fuelSystem: "Fuel system",
+  components: "Sensors and wiring",
+  catalyst: "Catalytic converter",
+  heatedCatalyst: "Converter heater",
+  evap: "Fuel vapor system",
+  secondaryAir: "Secondary air",
+  oxygenSensor: "Oxygen sensors",
+  oxygenSensorHeater: "Oxygen sensor heaters",
+  egrVvt: "EGR and valve timing",
 };
 
 /** The inspection outlook of `snapshot`, with each self-test that the car supports. */

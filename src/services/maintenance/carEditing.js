@@ -39,16 +39,19 @@ export const saveCarChanges = ({ database, platform }, { car, changes }) =>
 /** Deletes the car with all of its records, unless a trip of it is being recorded. */
 export const removeCar = async ({ database, drive, preferences }, carId) => {
   const liveState = drive.liveStore.getState();
-  if (liveState.carId === carId) {
-    if (liveState.isRecording) {
-      throw new UserError(
-        "A trip is being recorded for this car. End it in the Drive tab first.",
-      );
-    }
-    // The open connection would start the next trip for a car that no longer exists.
-    await drive.disconnect();
+  const isConnectedCar = liveState.carId === carId;
+  if (isConnectedCar && liveState.isRecording) {
+    throw new UserError(
+      "A trip is being recorded for this car. End it in the Drive tab first.",
+    );
   }
-  await deleteCar(database, carId);
+  // An open connection would start the next trip for a car that no longer exists.
+  if (isConnectedCar) await drive.disconnect();
+  try {
+    await deleteCar(database, carId);
+  } finally {
+    if (isConnectedCar) drive.connect();
+  }
   if (preferences.get().selectedCarId === carId)
     await preferences.update({ selectedCarId: null });
 };
