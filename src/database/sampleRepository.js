@@ -1,5 +1,3 @@
-export const SAMPLE_TABLE = { name: "samples" };
-
 // Bounds the size of the JSON parameter of one statement.
 const MAX_ROWS_PER_INSERT = 500;
 const TRIP_KEY_SQL = "(SELECT tripKey FROM trips WHERE id = ?)";

@@ -3,7 +3,7 @@ import { selectRow, upsertRow } from "./rowMapping";
 
 const TRIP_CHECKPOINT_TABLE = {
   name: "tripCheckpoints",
-  jsonColumns: { healthResult: z.json() },
+  jsonColumns: { totals: z.json(), healthResult: z.json() },
 };
 
 export const saveTripCheckpoint = (database, checkpoint) =>

@@ -1,17 +1,20 @@
 import { createDeadlineScheduler } from "../../utils/deadlineScheduler";
 import { UserError } from "../../utils/userError";
 import { identifySavedCar } from "./connection/carIdentification";
+import { createConnectionPolicy } from "./connectionPolicy";
 import { createDrivePipeline } from "./drivePipeline";
-import { createKeepAwakeLock } from "./keepAwakeLock";
-import { createLiveStore, updateLiveState } from "./liveStore";
+import { subscribeDrivingEffects } from "./drivingEffects";
+import { createLiveStore } from "./liveStore";
 import { createLocationTracker } from "./locationTracker";
 import { createStandby } from "./standby";
 import { createTripStorage } from "./storage/tripStorage";
 
+const NOT_CONNECTED_MESSAGE =
+  "Turn the car on and wait for the adapter to connect, then try again.";
+
 /**
  * Records trips from the adapter in `preferences`, for the life of the
- * process. It decides when the connection, location updates and keep-awake run.
- * `onDataChanged` is awaited after a trip is saved.
+ * process. `onDataChanged` is awaited after a trip is saved.
  */
 export const createDriveController = ({
   platform,
@@ -20,22 +23,28 @@ export const createDriveController = ({
   adapterLog,
   onDataChanged,
 }) => {
-  const { appState, clock, keepAwake, reminderScheduler } = platform;
+  const { adapterLink, appState, clock } = platform;
   const deadlines = createDeadlineScheduler(clock);
   const liveStore = createLiveStore();
-  const setKeepAwake = createKeepAwakeLock(keepAwake);
+  const standby = createStandby(deadlines);
   const readingListeners = new Set();
-  // True from disconnect() until connect(), as while Pairing uses the adapter.
-  let isPaused = false;
+
+  // Timers may be stopped, so every event also advances the deadlines.
+  const handlePlatformEvent = () => {
+    recorder.refresh();
+    deadlines.runDueCallbacks();
+  };
+
+  const handleCarDeleted = (carId) => {
+    if (liveStore.getState().carId !== carId) return;
+    recorder.endTrip("carDeleted");
+    policy.reconnect();
+  };
 
   const location = createLocationTracker({
     platform,
     deadlines,
-    onChange: () => handlePlatformEvent(),
-  });
-  const standby = createStandby({
-    deadlines,
-    onChange: () => updateBackgroundWork(),
+    onChange: handlePlatformEvent,
   });
   const tripStorage = createTripStorage({
     database,
@@ -43,15 +52,15 @@ export const createDriveController = ({
     deadlines,
     liveStore,
     onDataChanged,
-    onFailureChange: () => recorder.refresh(),
-    onCarDeleted: (carId) => handleCarDeleted(carId),
+    onFailureChange: handlePlatformEvent,
+    onCarDeleted: handleCarDeleted,
   });
   const { recorder, connectionLoop } = createDrivePipeline({
     platform,
     preferences,
     deadlines,
     liveStore,
-    adapterLink: platform.adapterLink,
+    adapterLink,
     adapterLog,
     identifyCar: (session) =>
       identifySavedCar({ database, preferences }, session),
@@ -62,95 +71,34 @@ export const createDriveController = ({
     onTripEnded: standby.handleTripEnded,
     onAttemptEnded: standby.handleAttemptEnded,
   });
-
-  // Timers may be stopped, so every event also advances the deadlines.
-  const handlePlatformEvent = () => {
-    recorder.refresh();
-    deadlines.runDueCallbacks();
-  };
-
-  const updateBackgroundWork = () => {
-    const isNeeded = recorder.isRecording() || standby.isActive();
-    location.setEnabled(isNeeded);
-    if (!isNeeded && !appState.isActive()) connectionLoop.stop();
-  };
-
-  const connect = () => {
-    isPaused = false;
-    const { adapter } = preferences.get();
-    if (adapter === null) {
-      updateLiveState(liveStore, { connectionStatus: "noAdapter" });
-    } else if (appState.isActive() || recorder.isRecording()) {
-      if (connectionLoop.getConnection() === null) standby.handleConnecting();
-      connectionLoop.start(adapter.id);
-    }
-  };
-
-  /** Ends the trip of a stopped car. The trip of a moving car continues as a gap. */
-  const disconnect = async () => {
-    isPaused = true;
-    standby.stop();
-    const saving = recorder.isMoving()
-      ? null
-      : recorder.endTrip("disconnected");
-    await Promise.all([saving, connectionLoop.stop()]);
-  };
-
-  const reconnect = () => {
-    const wasPaused = isPaused;
-    disconnect();
-    if (!wasPaused) connect();
-  };
-
-  const handleCarDeleted = (carId) => {
-    if (liveStore.getState().carId !== carId) return;
-    recorder.endTrip("carDeleted");
-    reconnect();
-  };
-
-  const handleLiveStateChange = (state, previousState) => {
-    if (state.isRecording !== previousState.isRecording) {
-      setKeepAwake(state.isRecording);
-      reminderScheduler.setBannersSuppressed(state.isRecording);
-      updateBackgroundWork();
-    }
-    const hasStopped =
-      state.motion === "stopped" && previousState.motion !== "stopped";
-    if (hasStopped && state.connectionProblem === "busError") connect();
-  };
-
-  const handleAppStateChange = (isActive) => {
-    handlePlatformEvent();
-    if (isActive && !isPaused) connect();
-    updateBackgroundWork();
-  };
-
-  const initialize = async () => {
-    location.stopLeftoverUpdates();
-    await tripStorage.closeInterruptedTrips();
-    liveStore.subscribe(handleLiveStateChange);
-    preferences.store.subscribe(({ adapter }, previousValues) => {
-      if (adapter?.id !== previousValues.adapter?.id) reconnect();
-    });
-    appState.subscribe(handleAppStateChange);
-    connect();
-  };
+  const policy = createConnectionPolicy({
+    appState,
+    preferences,
+    liveStore,
+    recorder,
+    connectionLoop,
+    location,
+    standby,
+  });
 
   return {
     liveStore,
-    initialize,
-    connect,
-    disconnect,
+    /** Cleans up after the previous process, then starts connecting. */
+    initialize: async () => {
+      location.stopLeftoverUpdates();
+      await tripStorage.closeInterruptedTrips();
+      appState.subscribe(handlePlatformEvent);
+      subscribeDrivingEffects({ liveStore, platform, preferences });
+      policy.start();
+    },
+    connect: policy.connect,
+    disconnect: policy.disconnect,
     startTrip: recorder.startTripIfStopped,
     endTrip: recorder.endTripIfStopped,
     /** Calls `callback({ session, capabilities, carId })`. Its requests take turns with polling. */
     runWithSession: async (callback) => {
       const connection = connectionLoop.getConnection();
-      if (connection === null) {
-        throw new UserError(
-          "Turn the car on and wait for the adapter to connect, then try again.",
-        );
-      }
+      if (connection === null) throw new UserError(NOT_CONNECTED_MESSAGE);
       return callback(connection);
     },
     subscribeToReadings: (listener) => {

@@ -9,7 +9,7 @@ const MAX_DELIVERY_AGE_MS = 15_000;
 const MAX_ACCURACY_M = 50;
 // Longer than most tunnels, and than the first fix of a cold receiver.
 const NO_FIX_TIMEOUT_MS = 30_000;
-const STATUS_CHECK_INTERVAL_MS = 2000;
+const STATUS_CHECK_INTERVAL_MS = 1500;
 
 /**
  * Runs the platform's background location updates while enabled. They also

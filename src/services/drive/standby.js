@@ -1,3 +1,4 @@
+import { createStore } from "zustand/vanilla";
 import { MS_PER_MINUTE } from "../../utils/units";
 
 // Time to open the app, switch to navigation and turn the car on.
@@ -15,23 +16,24 @@ const MAX_FAILURE_COUNT = 2;
  * Standby is the limited time without a trip in which one is expected. Like a
  * trip, it keeps location updates and the connection running in the background.
  */
-export const createStandby = ({ deadlines, onChange }) => {
+export const createStandby = (deadlines) => {
+  const isActiveStore = createStore(() => false);
   let cancelTimeout = null;
 
   const stop = () => {
     cancelTimeout?.();
-    cancelTimeout = null;
-    onChange();
+    isActiveStore.setState(false);
   };
 
   const start = (durationMs) => {
     cancelTimeout?.();
     cancelTimeout = deadlines.schedule(stop, durationMs);
-    onChange();
+    isActiveStore.setState(true);
   };
 
   return {
-    isActive: () => cancelTimeout !== null,
+    isActive: isActiveStore.getState,
+    subscribe: isActiveStore.subscribe,
     stop,
     handleConnecting: () => start(CONNECTING_STANDBY_MS),
     handleAttemptEnded: ({ outcome, failureCount, wasConnected }) => {

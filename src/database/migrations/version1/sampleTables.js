@@ -23,10 +23,12 @@ CREATE TABLE samples (
   PRIMARY KEY (tripKey, t)
 ) STRICT, WITHOUT ROWID;
 
--- What closing an interrupted trip needs and its samples do not hold.
--- A row exists only while its trip is recording.
+-- The recorder's state as of the latest stored sample, from which the trip is
+-- closed. A row exists only while its trip is recording.
 CREATE TABLE tripCheckpoints (
   tripId TEXT NOT NULL PRIMARY KEY REFERENCES trips (id) ON DELETE CASCADE,
+  endT INTEGER NOT NULL,
+  totals TEXT NOT NULL,
   healthResult TEXT NOT NULL
 ) STRICT;
 `;

@@ -29,6 +29,7 @@ export const createActiveTrip = ({ profile, startMs }) => {
   let lastDataT = 0;
   let lastSpeedT = 0;
   let idleStartT = null;
+  let endT = null;
 
   const getT = (nowMs) => Math.round(nowMs - startMs);
 
@@ -108,10 +109,10 @@ export const createActiveTrip = ({ profile, startMs }) => {
     getLiveState,
     lacksCarData: (nowMs) =>
       isLinkLost || getT(nowMs) - lastSpeedT >= SPEED_EXPIRY_MS,
-    /** Returns `{ totals, endT }`. Without `endMs`, the trip ends at its last car data. */
-    getResult: (endMs) => ({
-      totals,
-      endT: endMs === null ? lastDataT : getT(endMs),
-    }),
+    /** Without this call, the trip ends at its last car data. */
+    setEndTime: (endMs) => {
+      endT = getT(endMs);
+    },
+    getProgress: () => ({ totals, endT: endT ?? lastDataT }),
   };
 };

@@ -2,7 +2,7 @@
 const TYPICAL_REST_PCT = 16;
 // A value outside this range is a corrupt reply or a pressed pedal.
 const MIN_REST_PCT = 8;
-const MAX_REST_PCT = 22;
+const MAX_REST_PCT = 20;
 // One low outlier must not make a released pedal look pressed.
 const MIN_REST_READING_COUNT = 3;
 // A released sensor varies by up to two steps of 0.39%.

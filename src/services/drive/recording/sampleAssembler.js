@@ -30,10 +30,10 @@ const collectSignals = (getValue) => {
 
 export const UNKNOWN_SIGNALS = collectSignals(() => null);
 
-/** Merges the readings of one connection, each with a few signals, into the signals of a sample. */
+/** Merges the readings of one car, each with a few signals, into the signals of a sample. */
 export const createSampleAssembler = () => {
   const calibratePedal = createPedalCalibration();
-  const latestBySignal = {};
+  let latestBySignal = {};
 
   const addValue = (signal, value, monotonicMs) => {
     if (value !== null) {
@@ -58,6 +58,10 @@ export const createSampleAssembler = () => {
           addValue(signal, value, monotonicMs);
         }
       }
+    },
+    /** Discards the values and keeps the pedal's learned rest value. */
+    clearValues: () => {
+      latestBySignal = {};
     },
     /** Holds each value until it expires, so that one lost reply blanks no tile and loses no distance. */
     getLiveSignals: (nowMs) =>

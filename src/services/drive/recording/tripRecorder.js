@@ -53,12 +53,12 @@ export const createTripRecorder = ({
 
   const beginTrip = (startMs) => {
     trip = createActiveTrip({ profile: getModelProfile(car), startMs });
-    tripWriter = tripStorage?.openTripWriter(car);
+    tripWriter = tripStorage?.openTripWriter(car, trip.getProgress);
   };
 
   const finishTrip = (reason) => {
-    const endMs = reason === "manual" ? clock.getMonotonicMs() : null;
-    const saving = tripWriter?.finish(trip.getResult(endMs));
+    if (reason === "manual") trip.setEndTime(clock.getMonotonicMs());
+    const saving = tripWriter?.finish();
     trip = null;
     tripWriter = null;
     shouldStartWhileStopped = reason !== "manual" && reason !== "idle";
@@ -109,6 +109,7 @@ export const createTripRecorder = ({
     const wasLongAbsent =
       clock.getMonotonicMs() - lastDataMs >= NO_DATA_TIMEOUT_MS;
     shouldStartWhileStopped ||= isOtherCar || wasLongAbsent;
+    if (isOtherCar) assembler = createSampleAssembler();
     car = connectedCar;
     isCarAttached = true;
     const { glidePedalThresholdPct } = getModelProfile(car);
@@ -117,7 +118,7 @@ export const createTripRecorder = ({
 
   const detachCar = () => {
     isCarAttached = false;
-    assembler = createSampleAssembler();
+    assembler.clearValues();
     trip?.markLinkLost();
     update(null);
   };

@@ -1,6 +1,6 @@
 import { listRecordingTrips } from "../../../database/tripRepository";
 import { updateLiveState } from "../liveStore";
-import { closeInterruptedTrip } from "./tripClosing";
+import { closeTrip } from "./tripClosing";
 import { createTripWriter } from "./tripWriter";
 import { createWriteRetrier } from "./writeRetrier";
 
@@ -23,12 +23,13 @@ export const createTripStorage = ({
 
   return {
     hasFailedWrite: retrier.hasFailedWrite,
-    openTripWriter: (car) =>
+    openTripWriter: (car, getProgress) =>
       createTripWriter({
         database,
         platform,
         retrier,
         car,
+        getProgress,
         onTripSaved,
         onCarDeleted,
       }),
@@ -36,7 +37,7 @@ export const createTripStorage = ({
     closeInterruptedTrips: async () => {
       for (const trip of await listRecordingTrips(database)) {
         await retrier.submit(async () => {
-          await closeInterruptedTrip({ database, platform }, trip);
+          await closeTrip({ database, platform }, trip, "interrupted");
           await onDataChanged();
         });
       }

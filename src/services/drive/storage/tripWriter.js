@@ -22,12 +22,16 @@ const buildTrip = ({ clock, createId }, car) => {
   });
 };
 
-/** Stores one trip of `car`, starting now. The recorder never waits for a write. */
+/**
+ * Stores one trip of `car`, starting now, without making the recorder wait.
+ * Each flush also saves `getProgress()`, the trip's `{ totals, endT }`.
+ */
 export const createTripWriter = ({
   database,
   platform,
   retrier,
   car,
+  getProgress,
   onTripSaved,
   onCarDeleted,
 }) => {
@@ -48,6 +52,7 @@ export const createTripWriter = ({
       await insertSamples(transaction, trip.id, samples);
       await saveTripCheckpoint(transaction, {
         tripId: trip.id,
+        ...getProgress(),
         healthResult: healthCollector.getResult(),
       });
     });
@@ -62,14 +67,11 @@ export const createTripWriter = ({
       nextFlushT = sample.t + FLUSH_INTERVAL_MS;
       retrier.submit(flushSamples);
     },
-    finish: ({ totals, endT }) =>
+    finish: () =>
       retrier.submit(async () => {
         await flushSamples();
-        const savedTrip = await closeTrip(
-          { database, platform },
-          { trip, totals, endT, state: "ended" },
-        );
-        if (savedTrip !== null) await onTripSaved(savedTrip.id);
+        const isSaved = await closeTrip({ database, platform }, trip, "ended");
+        if (isSaved) await onTripSaved(trip.id);
       }),
   };
 };
