@@ -98,15 +98,15 @@ const addCarHistory = async (services, sampleCar) => {
 };
 
 /**
- * Adds two cars with their places, trips, health records and expenses up to
+ * Adds `sampleCars` with their places, trips, health records and expenses up to
  * now, in one transaction, and selects the first car. A second call adds nothing.
  */
-export const loadSampleHistory = async (services) => {
+export const loadSampleHistory = async (services, sampleCars = SAMPLE_CARS) => {
   const [firstCar] = await services.database.transact(async (database) => {
     const transactionServices = { ...services, database };
     await addMissingPlaces(transactionServices);
     const cars = [];
-    for (const sampleCar of SAMPLE_CARS) {
+    for (const sampleCar of sampleCars) {
       cars.push(await addCarHistory(transactionServices, sampleCar));
     }
     return cars;

@@ -7,10 +7,15 @@ export const MIN_EARLIER_RUN_COUNT = 2;
 export const MAX_EARLIER_RUN_COUNT = 10;
 // About 1% of a commute's fuel, which is the error of sampling the fuel rate at 1 Hz.
 export const MIN_DIFFERENCE_GAL = 0.002;
+// Allows for a few fuel readings that time out.
+const MIN_METERED_SHARE = 0.99;
 
 const isMetered = (run) => run.fuelGal !== null && run.meteredDistanceMi > 0;
 
-const isFullyRecorded = (run) => run.state === "ended" && run.gapCount === 0;
+const isFullyRecorded = (run) =>
+  run.state === "ended" &&
+  run.gapCount === 0 &&
+  run.meteredDistanceMi >= MIN_METERED_SHARE * run.distanceMi;
 
 /** Returns the mean of `field` over the `runs` that have it, or null. */
 const averageField = (runs, field) => {
