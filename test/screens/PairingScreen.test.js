@@ -1,0 +1,109 @@
+import { screen } from "@testing-library/react-native";
+import { GENERATED_VEHICLES } from "../../dev/simulator/generatedVehicles";
+import { insertCar, listCars } from "../../src/database/carRepository";
+import { buildCar } from "../helpers/builders";
+import { advanceTime, enterText, pressButton } from "../helpers/renderApp";
+import {
+  renderAppWithSimulator,
+  selectAdapter,
+} from "../helpers/simulatedDriving";
+
+test("a device is listed with its name and signal strength", async () => {
+  const { platform } = await renderAppWithSimulator();
+
+  await pressButton("Connect adapter");
+  await advanceTime(platform, 1000);
+
+  expect(
+    screen.getByRole("button", { name: /OBDII Simulator/ }),
+  ).toHaveTextContent(/Strong signal/);
+});
+
+test("a scan with Bluetooth off says so", async () => {
+  const { platform, simulator } = await renderAppWithSimulator();
+  simulator.setBluetoothEnabled(false);
+
+  await pressButton("Connect adapter");
+  await advanceTime(platform, 1000);
+
+  expect(screen.getByText("Bluetooth is off")).toBeVisible();
+});
+
+test("a car with the ignition off reads Turn the car on", async () => {
+  const app = await renderAppWithSimulator();
+  app.simulator.setIgnition(false);
+
+  await selectAdapter(app);
+
+  expect(screen.getByText("Turn the car on")).toBeVisible();
+});
+
+test("a known VIN selects its car without a prompt", async () => {
+  const app = await renderAppWithSimulator({
+    seed: async ({ database }) => {
+      await insertCar(database, buildCar({ id: "car-1" }));
+      await insertCar(
+        database,
+        buildCar({ id: "car-2", vin: GENERATED_VEHICLES.gen3.vin }),
+      );
+    },
+  });
+
+  await selectAdapter(app);
+
+  expect(app.services.preferences.get().selectedCarId).toBe("car-2");
+  expect(screen.getByText("Recording")).toBeVisible();
+});
+
+test("a hybrid without a VIN is saved with the model and year that the driver picks", async () => {
+  const app = await renderAppWithSimulator({
+    vehicle: GENERATED_VEHICLES.noVin,
+  });
+  await selectAdapter(app);
+
+  await pressButton("Prius v");
+  await enterText("Model year", "2014");
+  await enterText("Fuel price", "4");
+  await pressButton("Save car");
+
+  expect(await listCars(app.services.database)).toMatchObject([
+    { vin: null, model: "Prius v", year: 2014 },
+  ]);
+});
+
+describe("the new car form", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderAppWithSimulator();
+    await selectAdapter(app);
+  });
+
+  test("shows an error beside an invalid price and keeps the text", async () => {
+    await enterText("Fuel price", "3..79");
+
+    await pressButton("Save car");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/^Enter a number/);
+    expect(screen.getByLabelText("Fuel price")).toHaveDisplayValue("3..79");
+  });
+
+  test("asks before it discards typed text", async () => {
+    await enterText("Nickname", "Blue Prius");
+
+    await pressButton("Close");
+    await pressButton("Keep editing");
+
+    expect(screen.getByLabelText("Nickname")).toHaveDisplayValue("Blue Prius");
+  });
+
+  test("shows a failed save and stays open", async () => {
+    await app.services.database.exec("PRAGMA query_only = ON");
+    await enterText("Fuel price", "3.79");
+
+    await pressButton("Save car");
+
+    expect(screen.getByText(/That didn’t work/)).toBeVisible();
+    expect(screen.getByLabelText("Fuel price")).toHaveDisplayValue("3.79");
+  });
+});
