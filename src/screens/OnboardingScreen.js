@@ -33,8 +33,8 @@ export const OnboardingScreen = ({ navigation }) => {
       <ScrollView contentContainerStyle={styles.content}>
         <AppIdentity caption="Hybrid driving coach" />
         <AppText isCentered style={styles.pitch}>
-          Burn less gas, watch your battery’s health and see what your car
-          really costs. No account, no ads, and your data stays on your phone.
+          Burn less gas and know your car’s health and costs. No account, no
+          ads, and your data stays on your phone.
         </AppText>
         <ListRow
           icon="car-hatchback"

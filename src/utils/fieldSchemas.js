@@ -10,6 +10,7 @@ const roundToDigits = (value, fractionDigits) =>
 
 /** Returns `{ value }` for the number in `text`, or `{ message }` naming what is wrong. */
 const readNumber = (text, { min, max, fractionDigits }) => {
+  if (text === "") return { message: "Enter a number." };
   const candidates =
     text.length > MAX_NUMBER_TEXT_LENGTH ? [] : parseDecimalCandidates(text);
   const rangeText = `from ${formatNumber(min, fractionDigits, 0)} to ${formatNumber(max, fractionDigits, 0)}`;

@@ -4,12 +4,13 @@ import { App } from "../../src/App";
 import { getAppServices } from "../../src/services/appServices";
 import { createTestServices } from "./testDatabase";
 
-const SETTLE_ROUND_COUNT = 3;
+// The last delay outlasts the 32 ms timer that the tab navigator starts when a tab opens.
+const SETTLE_DELAYS_MS = [0, 0, 0, 40];
 
 /** Lets queries, and the queries that their results mount, finish inside `act`. */
 export const flushUpdates = async () => {
-  for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
-    await act(() => new Promise((resolve) => setTimeout(resolve)));
+  for (const delayMs of SETTLE_DELAYS_MS) {
+    await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
   }
 };
 

@@ -20,7 +20,7 @@ test("the tiles show economy, battery and engine temperature", async () => {
   // 48 km/h on 3 L/h is 16 km/L, or 37.6 MPG.
   expect(screen.getByLabelText("MPG now: 38")).toBeVisible();
   expect(screen.getByLabelText("Battery: 60%")).toBeVisible();
-  expect(screen.getByLabelText("Engine: 185 °F")).toBeVisible();
+  expect(screen.getByLabelText("Engine °F: 185")).toBeVisible();
 });
 
 test("the tiles follow the unit system", async () => {

@@ -46,7 +46,6 @@ describe("buildNumberSchema", () => {
   });
 
   test.each([
-    "",
     "abc",
     "-1",
     "1e3",
@@ -60,6 +59,10 @@ describe("buildNumberSchema", () => {
     expect(getMessage(parseNumber(text, 2))).toBe(
       "Enter a number from 0 to 10,000,000.",
     );
+  });
+
+  test("refuses empty text", () => {
+    expect(getMessage(parseNumber(" ", 2))).toBe("Enter a number.");
   });
 
   test("refuses a fraction in a whole-number field", () => {

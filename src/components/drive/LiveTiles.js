@@ -62,9 +62,9 @@ export const LiveTiles = ({ liveStore }) => {
           liveStore={liveStore}
           icon="thermometer"
           tone="warning"
-          label="Engine"
+          label={`Engine ${formatter.getUnitLabel("temperatureC")}`}
           selectText={({ coolantC }) =>
-            formatter.formatQuantity("temperatureC", coolantC)
+            formatter.formatValue("temperatureC", coolantC)
           }
         />
       </Row>

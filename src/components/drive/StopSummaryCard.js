@@ -7,7 +7,7 @@ import { Row } from "../common/Row";
 
 const SummaryValue = ({ value, label }) => (
   <View accessible aria-label={`${value} ${label}`} style={styles.column}>
-    <AppText variant="welcome" allowFontScaling={false}>
+    <AppText variant="score" allowFontScaling={false} style={styles.value}>
       {value}
     </AppText>
     <AppText variant="secondary" allowFontScaling={false}>
@@ -53,5 +53,6 @@ export const StopSummaryCard = ({
 
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: "center", paddingHorizontal: 8 },
+  value: { fontSize: 34, lineHeight: 42 },
   column: { flex: 1, alignItems: "center" },
 });
