@@ -2,12 +2,15 @@ import Papa from "papaparse";
 import { min } from "simple-statistics";
 import { MS_PER_HOUR } from "../../src/utils/units";
 import { UserError } from "../../src/utils/userError";
-import { UNKNOWN_DRIVE_SIGNALS } from "./vehicleState";
+import {
+  SENSOR_POINTS_PER_TRAVEL_PCT,
+  UNKNOWN_DRIVE_SIGNALS,
+} from "./vehicleState";
 
 const REQUIRED_COLUMNS = ["t", "speedKmh"];
 const BLOCK_COLUMN = /^block(\d+)V$/;
 const MAX_DURATION_HOURS = 12;
-// A pedal column that never falls below this is the absolute sensor.
+// A pedal column that never falls below this is the absolute sensor, not travel.
 const MIN_SENSOR_REST_PCT = 8;
 
 const isKnownColumn = (column) =>
@@ -57,12 +60,16 @@ const validateTimes = (rows) => {
   }
 };
 
-const subtractPedalRest = (rows) => {
+const convertPedalToSensorPoints = (rows) => {
   const pedalValues = rows.flatMap(({ pedalPct }) => pedalPct ?? []);
-  const restPct = pedalValues.length > 0 ? min(pedalValues) : 0;
-  if (restPct < MIN_SENSOR_REST_PCT) return rows;
+  if (pedalValues.length === 0) return rows;
+  const restPct = min(pedalValues);
+  const convertValue = (pedalPct) =>
+    restPct >= MIN_SENSOR_REST_PCT
+      ? pedalPct - restPct
+      : pedalPct * SENSOR_POINTS_PER_TRAVEL_PCT;
   return rows.map((row) =>
-    "pedalPct" in row ? { ...row, pedalPct: row.pedalPct - restPct } : row,
+    "pedalPct" in row ? { ...row, pedalPct: convertValue(row.pedalPct) } : row,
   );
 };
 
@@ -97,7 +104,7 @@ export const parseDriveRows = (text) => {
     dropPartialBlocks(parseRow(record, columns, index + 1), blockCount),
   );
   validateTimes(rows);
-  return subtractPedalRest(rows).map((row) => ({
+  return convertPedalToSensorPoints(rows).map((row) => ({
     ...row,
     t: row.t - rows[0].t,
   }));

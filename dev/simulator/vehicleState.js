@@ -1,3 +1,7 @@
+// `pedalPct` is in points of the pedal sensor above its rest value. The sensor
+// reads about 16% released and 75% floored.
+export const SENSOR_POINTS_PER_TRAVEL_PCT = 0.59;
+
 /** The signals that a drive controls. Those that it lacks stay null while it plays. */
 export const UNKNOWN_DRIVE_SIGNALS = {
   speedKmh: null,
@@ -53,12 +57,14 @@ const IDLE_CURRENT_A = 2;
 const IDLE_RIPPLE_A = 0.8;
 const IDLE_RIPPLE_MS_PER_RADIAN = 700;
 
+export const calculatePackVoltageV = (battCurrentA) =>
+  OPEN_CIRCUIT_VOLTAGE_V - PACK_RESISTANCE_OHM * battCurrentA;
+
 /** Returns the state at `timeMs` of a warm, healthy car that is parked in READY. */
 export const getParkedState = (timeMs) => {
   const battCurrentA =
     IDLE_CURRENT_A +
     IDLE_RIPPLE_A * Math.sin(timeMs / IDLE_RIPPLE_MS_PER_RADIAN);
-  const battVoltageV =
-    OPEN_CIRCUIT_VOLTAGE_V - PACK_RESISTANCE_OHM * battCurrentA;
+  const battVoltageV = calculatePackVoltageV(battCurrentA);
   return { ...PARKED_STATE, battCurrentA, battVoltageV };
 };

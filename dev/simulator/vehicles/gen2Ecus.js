@@ -3,6 +3,7 @@ import {
   createSignalEncoder,
   encodePercent,
 } from "../../../src/services/demo/mode01Responder";
+import { SENSOR_POINTS_PER_TRAVEL_PCT } from "../vehicleState";
 import { distributePackVoltage } from "./batteryPack";
 import {
   createCodeListEncoder,
@@ -51,7 +52,7 @@ const encodeMotorData = createSignalEncoder(
 const encodeDriverInputs = createSignalEncoder("pedalPct", (pedalPct, state) =>
   encodeRecord(15, {
     1: encodeByte(state.acPowerW > 0 ? AC_REQUEST_BIT : 0),
-    2: encodePercent(pedalPct),
+    2: encodePercent(pedalPct / SENSOR_POINTS_PER_TRAVEL_PCT),
   }),
 );
 

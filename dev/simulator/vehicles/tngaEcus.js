@@ -4,6 +4,7 @@ import {
   encodeWord,
 } from "../../../src/services/demo/hexEncoding";
 import { createSignalEncoder } from "../../../src/services/demo/mode01Responder";
+import { SENSOR_POINTS_PER_TRAVEL_PCT } from "../vehicleState";
 import { distributePackVoltage } from "./batteryPack";
 import {
   createCodeListEncoder,
@@ -48,7 +49,7 @@ const HYBRID_ECU = {
     220103: ({ odometerKm }) =>
       ODOMETER_UNIT_KM + encodeUnsigned(odometerKm, 3),
     221060: createSignalEncoder("pedalPct", (pedalPct) =>
-      encodeByte(pedalPct * 2),
+      encodeByte((pedalPct / SENSOR_POINTS_PER_TRAVEL_PCT) * 2),
     ),
     221069: createSignalEncoder(
       "brakeDemandNm",
