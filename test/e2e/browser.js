@@ -10,6 +10,7 @@ const LAUNCH_ARGUMENTS = [
   "--disable-component-update",
 ];
 const PHONE_VIEWPORT = { width: 390, height: 844 };
+const ACTION_TIMEOUT_MS = 60_000;
 const NAVIGATION_TIMEOUT_MS = 180_000;
 
 const findChromiumPath = () => {
@@ -39,6 +40,7 @@ export const openApp = async ({
     viewport,
     deviceScaleFactor,
   });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const consoleErrors = [];
   page.on("pageerror", (error) => consoleErrors.push(error.message));
   page.on("console", (message) => {
