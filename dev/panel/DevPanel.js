@@ -3,10 +3,12 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { SheetModal } from "../../src/components/common/SheetModal";
 import { PaletteProvider } from "../../src/contexts/PaletteContext";
 import { PhoneControls } from "./PhoneControls";
+import { SampleHistoryButton } from "./SampleHistoryButton";
 import { SimulationControls } from "./SimulationControls";
 
 export const DevPanel = ({ platform, simulation }) => {
   const [isOpen, setIsOpen] = useState(false);
+  const closePanel = () => setIsOpen(false);
   return (
     <PaletteProvider>
       <Pressable
@@ -18,7 +20,8 @@ export const DevPanel = ({ platform, simulation }) => {
         <View style={styles.handleBar} />
       </Pressable>
       {isOpen ? (
-        <SheetModal title="Dev panel" onClose={() => setIsOpen(false)}>
+        <SheetModal title="Dev panel" onClose={closePanel}>
+          <SampleHistoryButton platform={platform} onLoaded={closePanel} />
           <SimulationControls simulation={simulation} />
           <PhoneControls platform={platform} />
         </SheetModal>
