@@ -8,8 +8,10 @@ import { BROADCAST_HEADER } from "../../src/services/obd/ecuAddresses";
 import { isAtCommand, parseReply } from "../../src/services/obd/replyParser";
 import { isRefusal } from "../../src/services/obd/replyStatus";
 import { decodePidBitmap } from "../../src/services/obd/supportedPids";
+import { splitBatchExchange } from "./batchSplitting";
 
 const ENTRY_LINE = /^\d+\.\d+ (\S) (.*)$/gm;
+const SINGLE_PID_REQUEST = /^01..$/;
 const BITMAP_REQUEST = /^01[02468ACE]0$/;
 
 export const isAdapterLog = (text) => text.trimStart().startsWith(LOG_TITLE);
@@ -38,28 +40,46 @@ const addUnique = (listsByKey, key, items) => {
   listsByKey[key] = [...new Set([...(listsByKey[key] ?? []), ...items])];
 };
 
-const addSupportedPids = (recording, messages) => {
-  for (const [replyId, payload] of Object.entries(messages)) {
-    const pids = decodePidBitmap(payload).filter(
-      (pid) => !BITMAP_REQUEST.test(`01${pid}`),
-    );
-    addUnique(recording.supportedMode01Pids, replyId, pids);
+const addSupportedPids = (recording, replyId, pids) =>
+  addUnique(
+    recording.supportedMode01Pids,
+    replyId,
+    pids.filter((pid) => !BITMAP_REQUEST.test(`01${pid}`)),
+  );
+
+const addResponse = (recording, { header, request, lines }) => {
+  const { messages } = parseReply(request, lines.join("\r"));
+  const isBitmap = BITMAP_REQUEST.test(request);
+  if (SINGLE_PID_REQUEST.test(request)) {
+    for (const [replyId, payload] of Object.entries(messages)) {
+      const pids = isBitmap ? decodePidBitmap(payload) : [request.slice(2)];
+      addSupportedPids(recording, replyId, pids);
+    }
+  }
+  if (!isBitmap) {
+    recording.responses[header] ??= {};
+    recording.responses[header][request] ??= [];
+    recording.responses[header][request].push(lines);
   }
 };
 
 const buildRecording = (exchanges) => {
   const recording = { responses: {}, unsupported: {}, supportedMode01Pids: {} };
   const refusals = [];
-  for (const { header, request, lines } of exchanges) {
-    const { status, messages } = parseReply(request, lines.join("\r"));
+  for (const exchange of exchanges) {
+    const { status, messages } = parseReply(
+      exchange.request,
+      exchange.lines.join("\r"),
+    );
     if (isRefusal(status)) {
-      refusals.push({ header, request });
-    } else if (status === "ok" && BITMAP_REQUEST.test(request)) {
-      addSupportedPids(recording, messages);
+      refusals.push(exchange);
     } else if (status === "ok") {
-      recording.responses[header] ??= {};
-      recording.responses[header][request] ??= [];
-      recording.responses[header][request].push(lines);
+      for (const response of [
+        exchange,
+        ...splitBatchExchange(exchange, messages),
+      ]) {
+        addResponse(recording, response);
+      }
     }
   }
   for (const { header, request } of refusals) {

@@ -8,7 +8,7 @@ import { getParameterKey, selectSupportedParameters } from "./parameterSupport";
 import { FAMILIES } from "./signals/families";
 import { STANDARD_PIDS, STANDARD_QUERIES } from "./signals/standardSignals";
 
-const { speed, rpm, pedal, airFlow, commandedLambda } = STANDARD_PIDS;
+const { speed, rpm, pedal, airFlow, commandedLambda, pack } = STANDARD_PIDS;
 
 /** Returns the first of `candidates` that answers, or else the first, in a list of at most one. */
 const selectBestPid = async (probe, candidates) => {
@@ -69,6 +69,20 @@ const probeEcuParameters = async (probe, { queries, speedParameters }) => {
   return parameters;
 };
 
+/**
+ * A silent PID gives way to another source. So does PID 9A when it answers,
+ * because the resistance estimate needs every voltage from one source.
+ */
+const isSuperseded = (pid, ecuParameters, probe) => {
+  const ecuSignals = ecuParameters.flatMap(({ signals }) =>
+    Object.keys(signals),
+  );
+  const hasOtherSource =
+    Object.keys(pid.signals).every((signal) => ecuSignals.includes(signal)) ||
+    ecuParameters.some(({ fallbackFor }) => fallbackFor?.includes(pid));
+  return hasOtherSource && (pid === pack || !probe.hasAnswered(pid));
+};
+
 const listSignals = (parameters, fuelSource) => {
   const signals = parameters
     .flatMap((parameter) => Object.keys(parameter.signals))
@@ -99,11 +113,8 @@ const probeAdapterLimits = async (probe, standardPids) => {
 export const probeCapabilities = async (probe, { family, isListed }) => {
   const standardPids = await probeStandardPids(probe, isListed);
   const ecuParameters = await probeEcuParameters(probe, FAMILIES[family]);
-  const isReplaced = (pid) =>
-    !probe.hasAnswered(pid) &&
-    ecuParameters.some(({ fallbackFor }) => fallbackFor?.includes(pid));
   const parameters = [
-    ...standardPids.filter((pid) => !isReplaced(pid)),
+    ...standardPids.filter((pid) => !isSuperseded(pid, ecuParameters, probe)),
     ...ecuParameters,
   ];
   const byteCounts = Object.fromEntries(

@@ -1,3 +1,4 @@
+import { createBatchFallback } from "./batchFallback";
 import { FUEL_SOURCES, MEASURED_LAMBDA_PIDS } from "./fuelRate";
 import {
   selectSupportedParameters,
@@ -8,8 +9,6 @@ import { STANDARD_PIDS, STANDARD_QUERIES } from "./signals/standardSignals";
 
 // The limit of SAE J1979, which is what one CAN frame holds.
 export const MAX_BATCH_PID_COUNT = 6;
-const MAX_BATCH_FAILURE_COUNT = 3;
-const MAX_FALLBACK_ROUND_COUNT = 32;
 
 const { speed, rpm, pedal } = STANDARD_PIDS;
 // In the order that single requests need: the gates of the fuel rate, then its source.
@@ -19,36 +18,29 @@ const ENGINE_PIDS = [
   ...FUEL_SOURCES.map((name) => STANDARD_PIDS[name]),
 ];
 
-/** Returns how many rounds of single requests precede the next batch: an exponential backoff. */
-const countFallbackRounds = (batchFailureCount) =>
-  batchFailureCount < MAX_BATCH_FAILURE_COUNT
-    ? 0
-    : Math.min(
-        2 ** (batchFailureCount - MAX_BATCH_FAILURE_COUNT),
-        MAX_FALLBACK_ROUND_COUNT,
-      );
+/** Speed is last, so that its absence also exposes an adapter that truncates a batch. */
+export const listCoachingPids = (capabilities) => [
+  ...selectSupportedParameters([...ENGINE_PIDS, pedal], capabilities),
+  speed,
+];
 
 /**
- * Plans the broadcast requests. A round refreshes speed, rpm, pedal and fuel
- * rate once, along with the standard queries that are due. It is one batch, or
- * one request per PID when the adapter lacks batching or batches keep failing.
+ * Returns `planCoachingRound(context)`, which returns the broadcast steps that
+ * refresh speed, rpm, pedal and fuel rate once, along with the standard queries
+ * that are due: one batch, or one step per PID when batches do not work.
  */
 export const createCoachingPlanner = (capabilities) => {
-  const enginePids = selectSupportedParameters(ENGINE_PIDS, capabilities);
-  const pedalPids = selectSupportedParameters([pedal], capabilities);
-  const coachingPids = [...enginePids, ...pedalPids, speed];
+  const coachingPids = listCoachingPids(capabilities);
   const takeDueQueries = createQuerySchedule(
     selectSupportedQueries(STANDARD_QUERIES, capabilities),
   );
-  const hasMultiPid = !capabilities.adapterLimits.includes("noMultiPid");
-  let batchFailureCount = 0;
-  let fallbackRoundCount = 0;
-  let isBatching = hasMultiPid;
+  const batchFallback = createBatchFallback(
+    !capabilities.adapterLimits.includes("noMultiPid"),
+  );
 
   const takeDuePids = (context, maxCount) =>
     takeDueQueries(context, maxCount).flatMap((query) => query.parameters);
 
-  // Speed is never the first PID, so its absence also exposes an adapter that truncates requests.
   const planBatch = (context) => [
     ...coachingPids,
     ...takeDuePids(context, MAX_BATCH_PID_COUNT - coachingPids.length),
@@ -56,30 +48,23 @@ export const createCoachingPlanner = (capabilities) => {
 
   const planSinglePids = (context) => [
     speed,
-    ...enginePids,
+    ...selectSupportedParameters(ENGINE_PIDS, capabilities),
     speed,
-    ...pedalPids,
+    ...selectSupportedParameters([pedal], capabilities),
     ...takeDuePids(context, 1),
   ];
 
-  /** Returns the parameter list of each request in the next round. */
-  const planRound = (context) => {
-    isBatching = hasMultiPid && fallbackRoundCount === 0;
-    fallbackRoundCount = Math.max(0, fallbackRoundCount - 1);
-    return isBatching
+  const onResult = ({ values }) =>
+    batchFallback.recordResult({ hasFailed: values.speedKmh === null });
+
+  return (context) => {
+    const requests = batchFallback.startRound()
       ? [planBatch(context)]
       : planSinglePids(context).map((parameter) => [parameter]);
+    return requests.map((parameters) => ({
+      requests: [parameters],
+      isBroadcast: true,
+      onResult,
+    }));
   };
-
-  /** Takes each reading of the current round. */
-  const addReading = ({ values }) => {
-    const hasFailed = values.speedKmh === null;
-    if (isBatching || hasFailed) {
-      // When a single request fails as well, batching is not the cause.
-      batchFailureCount = isBatching && hasFailed ? batchFailureCount + 1 : 0;
-      fallbackRoundCount = countFallbackRounds(batchFailureCount);
-    }
-  };
-
-  return { planRound, addReading };
 };

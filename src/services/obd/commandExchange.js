@@ -2,7 +2,8 @@ import { AdapterError } from "../../utils/adapterError";
 import { classifyReply } from "./replyParser";
 
 const DEFAULT_TIMEOUT_MS = 2000;
-const LATE_PROMPT_TIMEOUT_MS = 3000;
+// With the timeout and ATRV, one lost reply stays below the 5 s that count as a gap in a trip.
+const LATE_PROMPT_TIMEOUT_MS = 2000;
 const VOLTAGE_TIMEOUT_MS = 2000;
 const MAX_RESYNCHRONIZATION_ATTEMPTS = 3;
 // Each mismatch adds 1 and each matching reply subtracts 1/2, so the limit is

@@ -1,3 +1,4 @@
+import { createBatchFallback } from "./batchFallback";
 import {
   getParameterKey,
   selectSupportedParameters,
@@ -10,38 +11,55 @@ const includesParameter = (parameters, parameter) =>
   parameters.map(getParameterKey).includes(getParameterKey(parameter));
 
 /**
- * Returns `planEcuQuery(context)`, which returns the steps of the most overdue
- * query on a physical header, or none. Two header changes separate such a query
- * from the broadcasts, so it also reads speed from the addressed ECU.
+ * Two header changes separate `step` from the broadcasts, which would delay the
+ * brake warning. Returns it as steps that also read speed from the same ECU.
  */
+const addSpeedRead = (step, speedParameters) => {
+  const [firstRequest] = step.requests;
+  const speedParameter = speedParameters.find(
+    ({ header }) => header === firstRequest[0].header,
+  );
+  if (!speedParameter) {
+    return [step];
+  }
+  const optionalSignals = Object.keys(speedParameter.signals);
+  return includesParameter(firstRequest, speedParameter)
+    ? [{ ...step, optionalSignals }]
+    : [{ requests: [[speedParameter]], optionalSignals }, step];
+};
+
+/** Returns `planEcuQuery(context)`, which returns the steps of the most overdue query on a physical header, or none. */
 export const createEcuQueryPlanner = (capabilities) => {
   const family = FAMILIES[capabilities.family];
   const speedParameters = selectSupportedParameters(
     family.speedParameters,
     capabilities,
   );
-  const batch = capabilities.canBatchEcuParameters
-    ? selectSupportedParameters(family.batchParameters ?? [], capabilities)
-    : [];
+  const batch = selectSupportedParameters(
+    family.batchParameters ?? [],
+    capabilities,
+  );
+  const batchFallback = createBatchFallback(capabilities.canBatchEcuParameters);
   const takeDueQueries = createQuerySchedule(
     selectSupportedQueries(family.queries, capabilities),
   );
 
-  const buildSteps = ({ parameters }) => {
-    const requests = includesParameter(batch, parameters[0])
-      ? [batch]
-      : parameters.map((parameter) => [parameter]);
-    const speedParameter = speedParameters.find(
-      ({ header }) => header === parameters[0].header,
-    );
-    if (!speedParameter) {
-      return [{ requests }];
+  const onResult = ({ byteCounts }) =>
+    batchFallback.recordResult({ hasFailed: byteCounts.includes(null) });
+
+  const buildStep = ({ parameters }) => {
+    const singleRequests = parameters.map((parameter) => [parameter]);
+    if (!includesParameter(batch, parameters[0])) {
+      return { requests: singleRequests };
     }
-    const optionalSignals = Object.keys(speedParameter.signals);
-    return includesParameter(requests[0], speedParameter)
-      ? [{ requests, optionalSignals }]
-      : [{ requests: [[speedParameter]], optionalSignals }, { requests }];
+    return {
+      requests: batchFallback.startRound() ? [batch] : singleRequests,
+      onResult,
+    };
   };
 
-  return (context) => takeDueQueries(context, 1).flatMap(buildSteps);
+  return (context) =>
+    takeDueQueries(context, 1)
+      .map(buildStep)
+      .flatMap((step) => addSpeedRead(step, speedParameters));
 };

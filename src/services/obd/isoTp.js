@@ -82,15 +82,19 @@ const joinFrames = (frames) => {
 export const assembleMessages = (lines) => {
   const frames = lines.filter(isFrameLine).map(parseFrame);
   const messages = groupFrames(frames).map(joinFrames);
-  const hasDataLoss =
-    messages.some((message) => !message.isComplete) ||
-    lines.filter((line) => HEX_LINE.test(line)).length > frames.length;
+  const hasBrokenLine = lines.some(
+    (line) => HEX_LINE.test(line) && !isFrameLine(line),
+  );
+  const hasOtherEcuLostData = ({ canId }) =>
+    hasBrokenLine ||
+    messages.some((other) => !other.isComplete && other.canId !== canId);
   return messages.map((message) => ({
     canId: message.canId,
     payload: message.payload,
     isComplete: message.isComplete,
     isSuspect:
       message.isComplete &&
-      (message.hasPartialPadding || (hasDataLoss && message.isMultiFrame)),
+      (message.hasPartialPadding ||
+        (message.isMultiFrame && hasOtherEcuLostData(message))),
   }));
 };

@@ -15,11 +15,11 @@ const extractSingleSection = (parameter, payload) => {
 };
 
 /**
- * An ECU may reorder or omit sections. An identifier that was not requested, a
- * repeated one or a short section means that the offsets cannot be trusted, so
- * the whole payload is rejected.
+ * Maps each of `parameters` in one ECU's `payload` to its data bytes. An ECU may
+ * reorder or omit sections. An unrequested or repeated identifier or a short
+ * section means that the offsets cannot be trusted, so the map is then empty.
  */
-const extractBatchSections = (parameters, payload) => {
+export const extractBatchSections = (parameters, payload) => {
   const bytes = parseHexBytes(payload);
   const sections = new Map();
   let offset = 1;

@@ -15,7 +15,7 @@ const MIN_BROADCAST_COUNT = 3;
  * signals of that request, null when refused, timed out or out of range.
  */
 export const createPollScheduler = ({ session, capabilities, clock }) => {
-  const coachingPlanner = createCoachingPlanner(capabilities);
+  const planCoachingRound = createCoachingPlanner(capabilities);
   const planEcuQuery = createEcuQueryPlanner(capabilities);
   const pollConditions = createPollConditions();
   const deriveFuelRate = createFuelRateDeriver();
@@ -34,9 +34,7 @@ export const createPollScheduler = ({ session, capabilities, clock }) => {
       broadcastCount = 0;
       return querySteps;
     }
-    return coachingPlanner
-      .planRound(context)
-      .map((parameters) => ({ requests: [parameters], isBroadcast: true }));
+    return planCoachingRound(context);
   };
 
   const pollNext = async () => {
@@ -47,9 +45,8 @@ export const createPollScheduler = ({ session, capabilities, clock }) => {
     const step = pendingSteps.shift();
     const reading = await runPollStep({ session, clock }, step);
     pollConditions.addReading(reading, reading.monotonicMs - startMs);
-    if (step.isBroadcast) {
-      coachingPlanner.addReading(reading);
-      broadcastCount += reading.status === "ok" ? 1 : 0;
+    if (step.isBroadcast && reading.status === "ok") {
+      broadcastCount += 1;
     }
     return {
       ...reading,

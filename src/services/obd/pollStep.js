@@ -19,11 +19,12 @@ const clearValues = (values) =>
 /**
  * Sends a step's `requests`, each a list of parameters, back to back and
  * resolves to one reading. The `optionalSignals` are left out when null,
- * because their main source is another request.
+ * because their main source is another request. `onResult` receives the result
+ * of each request.
  */
 export const runPollStep = async (
   { session, clock },
-  { requests, optionalSignals = [] },
+  { requests, optionalSignals = [], onResult },
 ) => {
   let reading = {
     status: "failed",
@@ -31,7 +32,9 @@ export const runPollStep = async (
     values: {},
   };
   for (const parameters of requests) {
-    const { status, values } = await readParameters(session, parameters);
+    const result = await readParameters(session, parameters);
+    onResult?.(result);
+    const { status, values } = result;
     const monotonicMs = clock.getMonotonicMs();
     const isBackToBack =
       monotonicMs - reading.monotonicMs <= MAX_BACK_TO_BACK_INTERVAL_MS;

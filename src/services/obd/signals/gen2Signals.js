@@ -78,9 +78,9 @@ export const GEN2_FAMILY = {
     { ...STANDARD_PIDS.speed, header: HYBRID_HEADER },
   ],
   queries: [
-    defineQuery([BATTERY], BATTERY_INTERVAL_MS),
+    defineQuery([BATTERY], BATTERY_INTERVAL_MS, "outsideBrakingPause"),
     defineQuery([BATTERY_TEMPERATURE], RARE_INTERVAL_MS, "notDecelerating"),
-    defineQuery([PEDAL], FAST_INTERVAL_MS),
+    defineQuery([PEDAL], FAST_INTERVAL_MS, "outsideBrakingPause"),
     defineQuery([BRAKE_TORQUE], FAST_INTERVAL_MS, "deceleratingOnFastLink"),
   ],
   troubleCodeRequests: [

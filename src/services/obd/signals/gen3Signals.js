@@ -20,11 +20,6 @@ const DRIVING_DATA = {
   request: "2101",
   minByteCount: 22,
   maxByteCount: 22,
-  fallbackFor: [
-    STANDARD_PIDS.ambient,
-    STANDARD_PIDS.pedal,
-    STANDARD_PIDS.stateOfCharge,
-  ],
   signals: {
     ambientC: (bytes) => decodeTemperatureC(bytes[3]),
     speedKmh: (bytes) => bytes[8],
@@ -101,7 +96,7 @@ export const GEN3_FAMILY = {
     { ...STANDARD_PIDS.speed, header: ENGINE_HEADER },
   ],
   queries: [
-    defineQuery(BLOCK_PARAMETERS, BATTERY_INTERVAL_MS),
+    defineQuery(BLOCK_PARAMETERS, BATTERY_INTERVAL_MS, "outsideBrakingPause"),
     defineQuery([AIR_CONDITIONING], SLOW_INTERVAL_MS, "notDecelerating"),
     defineQuery([BATTERY_TEMPERATURE], RARE_INTERVAL_MS, "notDecelerating"),
     defineQuery([MISFIRES], RARE_INTERVAL_MS, "engineUnderLoad"),

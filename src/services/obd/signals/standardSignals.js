@@ -13,8 +13,8 @@ import {
   PACK_SIGNALS,
 } from "./sharedFormulas";
 
-// Enrichment lasts a second or two, so it is read in nearly every batch.
-const COMMANDED_LAMBDA_INTERVAL_MS = 250;
+// Enrichment lasts a second or two.
+const COMMANDED_LAMBDA_INTERVAL_MS = 500;
 
 // Mode 01 is broadcast, because pedal and fuel come from different ECUs.
 const definePid = (request, byteCount, signals) => ({

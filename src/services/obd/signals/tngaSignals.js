@@ -109,9 +109,9 @@ export const TNGA_FAMILY = {
     },
   ],
   queries: [
-    defineQuery([PACK], BATTERY_INTERVAL_MS),
-    defineQuery([PEDAL], FAST_INTERVAL_MS),
-    defineQuery([STATE_OF_CHARGE], GAUGE_INTERVAL_MS),
+    defineQuery([PACK], BATTERY_INTERVAL_MS, "outsideBrakingPause"),
+    defineQuery([PEDAL], FAST_INTERVAL_MS, "outsideBrakingPause"),
+    defineQuery([STATE_OF_CHARGE], GAUGE_INTERVAL_MS, "outsideBrakingPause"),
     defineQuery([AMBIENT], RARE_INTERVAL_MS, "notDecelerating"),
     defineQuery([AIR_CONDITIONING], SLOW_INTERVAL_MS, "notDecelerating"),
     defineQuery([ODOMETER], RARE_INTERVAL_MS, "notDecelerating"),
