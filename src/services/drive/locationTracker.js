@@ -65,7 +65,8 @@ export const createLocationTracker = ({ platform, deadlines, onChange }) => {
   // A revoked permission raises no event: the fixes just stop.
   const scheduleStatusCheck = () => {
     cancelStatusCheck = deadlines.schedule(() => {
-      if (getFixAgeMs() >= STATUS_CHECK_INTERVAL_MS) checkStatus();
+      const isFixOverdue = getFixAgeMs() >= STATUS_CHECK_INTERVAL_MS;
+      if (isFixOverdue || status === "failed") checkStatus();
       scheduleStatusCheck();
     }, STATUS_CHECK_INTERVAL_MS);
   };

@@ -12,33 +12,42 @@ const OUTCOMES_BY_PROBE_STATUS = {
   unsupported: "unsupportedVehicle",
 };
 
-/**
- * Without a VIN, only the protocol family tells cars apart. Among several cars
- * of `family`, the driver's selection decides. A match that has a VIN is
- * refused, since the read may have failed in a different car.
- */
-const findCarWithoutVin = async ({ database, preferences }, family) => {
-  const cars = (await listCars(database)).filter(
-    (car) => car.family === family,
-  );
-  const car =
-    cars.length === 1
-      ? cars[0]
-      : cars.find(({ id }) => id === preferences.get().selectedCarId);
-  return car?.vin === null ? car : null;
+const identifyByVin = async ({ database }, session, vin) => {
+  const car = await findCarByVin(database, vin);
+  if (car === null) {
+    return {
+      outcome: getVinRefusalReason(vin) ? "unsupportedVehicle" : "unknownCar",
+    };
+  }
+  if (car.capabilities !== null) return { car };
+
+  const { status, capabilities } = await probeVehicle(session);
+  if (capabilities === null)
+    return { outcome: OUTCOMES_BY_PROBE_STATUS[status] };
+  await updateCar(database, car.id, { capabilities });
+  return { car: { ...car, capabilities } };
 };
 
-const probeCar = async (storage, session, carWithVin) => {
+/** Only the protocol family tells such cars apart. Within one, the driver's selection decides. */
+const findCarWithoutVin = async ({ database, preferences }, family) => {
+  const cars = (await listCars(database)).filter(
+    (car) => car.vin === null && car.family === family,
+  );
+  return cars.length === 1
+    ? cars[0]
+    : cars.find(({ id }) => id === preferences.get().selectedCarId);
+};
+
+const identifyByProbe = async (storage, session) => {
   const { status, capabilities } = await probeVehicle(session);
-  if (status !== "supported")
+  if (capabilities === null)
     return { outcome: OUTCOMES_BY_PROBE_STATUS[status] };
-  const car =
-    carWithVin ?? (await findCarWithoutVin(storage, capabilities.family));
-  if (car === null) return { outcome: "unknownCar" };
-  if (car.capabilities === null) {
-    await updateCar(storage.database, car.id, { capabilities });
-  }
-  return { car: { ...car, capabilities } };
+  // A car that has just been switched on may give its VIN by now.
+  const vin = await readVin(session);
+  if (vin !== null) return identifyByVin(storage, session, vin);
+
+  const car = await findCarWithoutVin(storage, capabilities.family);
+  return car ? { car: { ...car, capabilities } } : { outcome: "unknownCar" };
 };
 
 /**
@@ -47,12 +56,7 @@ const probeCar = async (storage, session, carWithVin) => {
  */
 export const identifySavedCar = async (storage, session) => {
   const vin = await readVin(session);
-  if (vin === null) return probeCar(storage, session, null);
-  const car = await findCarByVin(storage.database, vin);
-  if (car === null) {
-    return {
-      outcome: getVinRefusalReason(vin) ? "unsupportedVehicle" : "unknownCar",
-    };
-  }
-  return car.capabilities === null ? probeCar(storage, session, car) : { car };
+  return vin === null
+    ? identifyByProbe(storage, session)
+    : identifyByVin(storage, session, vin);
 };

@@ -1,0 +1,105 @@
+import { createSimulatedBleLink } from "../../test/fakes/simulatedBleLink";
+import { createFakePlatform } from "../fakes/fakePlatform";
+import { openSqlJsDatabase } from "../fakes/sqlJsDatabase";
+import { createAdapterSimulator } from "../simulator/adapterSimulator";
+import { GENERATED_VEHICLES } from "../simulator/generatedVehicles";
+import { createSeededRandom } from "../simulator/seededRandom";
+import { launchAppProcess } from "./appProcess";
+import { createDriveObserver } from "./driveObserver";
+
+// Constant values by which a stored sample tells the two vehicles apart.
+export const VEHICLE_FINGERPRINTS = [
+  { coolantC: 82, ambientC: 11, socPct: 50 },
+  { coolantC: 93, ambientC: 27, socPct: 70 },
+];
+
+/** Returns the phone, adapter and vehicles of `scenario`, with the controls that faults use. */
+export const createFaultEnvironment = async (scenario) => {
+  const databaseHandle = await openSqlJsDatabase();
+  const phone = createFakePlatform({
+    openDatabase: async () => databaseHandle,
+  });
+  const { clock, appState, permissions, location } = phone;
+  const simulator = createAdapterSimulator({ ...scenario, clock });
+  const observer = createDriveObserver(clock);
+  const random = createSeededRandom(scenario.seed);
+  let app = null;
+  let bleManager = null;
+  let bluetoothState = "PoweredOn";
+  let writeFailureRate = 0;
+
+  const createAdapterLink = (appClock) => {
+    const peripheralLink = observer.observeLink(simulator.adapterLink);
+    const { adapterLink, manager } = createSimulatedBleLink({
+      clock,
+      appClock,
+      peripheralLink,
+    });
+    bleManager = manager;
+    bleManager.setState(bluetoothState);
+    return adapterLink;
+  };
+
+  const shouldFailWrite = (sql) => {
+    const hasFailed = random.getFraction() < writeFailureRate;
+    if (hasFailed || sql === "COMMIT")
+      observer.setCondition("writeFailed", hasFailed);
+    return hasFailed;
+  };
+
+  return {
+    clock,
+    simulator,
+    observer,
+    getServices: () => app?.services ?? null,
+    areTimersRunning: appState.isActive,
+    closeDatabase: databaseHandle.closeAsync,
+    launchApp: async () => {
+      if (app !== null) return;
+      appState.setActive(true);
+      app = await launchAppProcess({
+        phone,
+        createAdapterLink,
+        shouldFailWrite,
+      });
+      observer.observeApp(app);
+    },
+    killApp: () => {
+      observer.recordKill();
+      app?.kill();
+      app = null;
+    },
+    emitFix: (fix) => {
+      if (location.isUpdating() && permissions.isGranted("location"))
+        observer.recordEvent();
+      location.emitFix(fix);
+    },
+    moveAdapter: (vehicleIndex) => {
+      simulator.setPlugged(false);
+      simulator.setVehicle(
+        GENERATED_VEHICLES[scenario.vehicleKeys[vehicleIndex]],
+      );
+      simulator.overrideVehicleState(VEHICLE_FINGERPRINTS[vehicleIndex]);
+      simulator.setPlugged(true);
+      observer.setVehicleIndex(vehicleIndex);
+    },
+    jumpClock: () => {
+      (app?.appClock ?? clock).jumpWallTime(scenario.clockJumpMs);
+    },
+    setBluetoothOff: (isOff) => {
+      bluetoothState = isOff ? "PoweredOff" : "PoweredOn";
+      bleManager.setState(bluetoothState);
+    },
+    setInBackground: (isInBackground) => {
+      appState.setActive(!isInBackground);
+      app?.appClock.setTimersStopped(isInBackground);
+    },
+    setLocationRevoked: (isRevoked) => {
+      permissions.setStatus("location", isRevoked ? "denied" : "granted");
+      observer.setCondition("locationRevoked", isRevoked);
+    },
+    setDiskFailing: (isFailing) => {
+      writeFailureRate = isFailing ? scenario.writeFailureRate : 0;
+    },
+  };
+};

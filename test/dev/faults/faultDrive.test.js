@@ -1,0 +1,17 @@
+import { FAULTS } from "../../../dev/faults/faultActions";
+import { runFaultDrive } from "../../../dev/faults/faultDrive";
+import { createFaultScenario } from "../../../dev/faults/faultScenario";
+
+const SCENARIOS = [2, 3, 4, 5, 6, 8].map(createFaultScenario);
+
+test("the subset has every kind of fault", () => {
+  const names = SCENARIOS.flatMap(({ faults }) =>
+    faults.map(({ name }) => name),
+  );
+
+  expect(new Set(names)).toEqual(new Set(Object.keys(FAULTS)));
+});
+
+test.each(SCENARIOS)("seed $seed violates no invariant", async (scenario) => {
+  expect(await runFaultDrive(scenario)).toEqual([]);
+});
