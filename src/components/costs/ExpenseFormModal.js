@@ -29,7 +29,7 @@ export const ExpenseFormModal = ({ expense, onClose }) => {
   const removal = useDataMutation(removeExpense, {
     successMessage: "Expense deleted",
   });
-  const form = useSchemaForm(buildExpenseFormSchema(formatter), {
+  const form = useSchemaForm(buildExpenseFormSchema(formatter, expense), {
     ...NEW_EXPENSE_VALUES,
     date: todayDate,
     ...expense,

@@ -1,5 +1,8 @@
 import { migrateDatabase } from "../migrate";
 
+// Working state of the trip being recorded, during which no backup is made.
+const TRANSIENT_TABLE_NAMES = ["tripCheckpoints"];
+
 /** Returns the names of the app's tables in creation order. */
 const listTableNames = async (database) => {
   const tables = await database.all(
@@ -9,10 +12,15 @@ const listTableNames = async (database) => {
   return tables.map(({ name }) => name);
 };
 
-/** Returns each table as `{ name, columns: [{ name, type, isNotNull }] }`. */
-export const listTables = async (database) => {
+const listBackupTableNames = async (database) =>
+  (await listTableNames(database)).filter(
+    (name) => !TRANSIENT_TABLE_NAMES.includes(name),
+  );
+
+/** Returns each table of a backup as `{ name, columns: [{ name, type, isNotNull }] }`. */
+export const listBackupTables = async (database) => {
   const tables = [];
-  for (const name of await listTableNames(database)) {
+  for (const name of await listBackupTableNames(database)) {
     const columns = await database.all(
       `SELECT name, type, "notnull" AS isNotNull
        FROM pragma_table_info(?) ORDER BY cid`,
@@ -23,10 +31,10 @@ export const listTables = async (database) => {
   return tables;
 };
 
-/** Returns the number of rows by table name. */
+/** Returns the number of rows in each table of a backup, by name. */
 export const countTableRows = async (database) => {
   const rowCounts = {};
-  for (const name of await listTableNames(database)) {
+  for (const name of await listBackupTableNames(database)) {
     const { rowCount } = await database.get(
       `SELECT count(*) AS rowCount FROM ${name}`,
     );
@@ -47,7 +55,7 @@ export const recreateTables = (database, schemaVersion) =>
     await migrateDatabase(transaction, schemaVersion);
   });
 
-/** Returns the space of the write-ahead log, which grows to the size of the largest transaction. */
+/** Frees the space of the write-ahead log, which grows to the size of the largest transaction. */
 export const truncateWriteAheadLog = (database) =>
   database.exec("PRAGMA wal_checkpoint(TRUNCATE)");
 

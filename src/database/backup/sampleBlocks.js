@@ -7,7 +7,7 @@
 
 export const SAMPLE_TABLE_NAME = "samples";
 
-// About 160 kB of text.
+// About 170 kB of text.
 const SAMPLES_PER_BLOCK = 2000;
 
 /** Returns the columns of `sampleTable` in the order of a block's arrays. */
@@ -43,11 +43,11 @@ export async function* readSampleBlocks(database, sampleTable) {
 
 /**
  * Returns the number of samples in `block`, or null unless each of them is an
- * array with one integer or null for each column.
+ * array with one element for each column.
  */
 export const countBlockSamples = async (database, sampleTable, block) => {
   const { sampleCount } = await database.get(
-    `SELECT CASE WHEN ?1 NOT GLOB '*[^][0-9,nul-]*' AND json_valid(?1) THEN (
+    `SELECT CASE WHEN json_valid(?1) THEN (
        SELECT count(*) FROM json_each(?1)
        HAVING total(json_array_length(value) = ?2) = count(*)
      ) END AS sampleCount`,

@@ -1,4 +1,4 @@
-// Bulk access to stored rows. `table` is an element of listTables().
+// Bulk access to stored rows. `table` is an element of listBackupTables().
 
 // 100 route geometries take about 1 MB, and 100 trips about 5,000 of the
 // 32,766 parameters that a statement may have.

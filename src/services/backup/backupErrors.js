@@ -1,6 +1,9 @@
 import { UserError } from "../../utils/userError";
 
 const MAX_QUOTED_NAME_LENGTH = 40;
+// SQLite's message, then those of the Android and iOS file systems.
+const DISK_FULL_PATTERN =
+  /disk is full|no space left|out of space|enough space/i;
 
 /** Quotes a table or field name from a backup file, shortened to fit a message. */
 export const quoteName = (name) =>
@@ -13,3 +16,11 @@ export const createForeignFileError = (reason) =>
 
 export const createDamagedFileError = (reason) =>
   new UserError(`This backup is damaged: ${reason}. Try another copy.`);
+
+/** Returns a UserError when `error` reports a full disk, else `error`. */
+export const convertDiskFullError = (error) =>
+  DISK_FULL_PATTERN.test(error.message)
+    ? new UserError(
+        "There is not enough free storage on this phone. Your data has not changed. Free some space, then try again.",
+      )
+    : error;

@@ -1,3 +1,4 @@
+import { convertDiskFullError } from "./backupErrors";
 import { writeBackupFile } from "./backupWriter";
 import { runWithExclusiveAccess } from "./exclusiveAccess";
 
@@ -10,7 +11,7 @@ export const exportBackup = async (services, { onProgress } = {}) => {
     } catch (error) {
       // A partial file would keep a full disk full.
       await files.deleteTemporaryFiles();
-      throw error;
+      throw convertDiskFullError(error);
     }
   });
   await files.shareFile(uri, {

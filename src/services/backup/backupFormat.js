@@ -3,9 +3,9 @@ import { preferenceSchema } from "../preferences/preferenceSchema";
 
 export const BACKUP_FORMAT = "feathermile-backup";
 
-// About 18 years of one hour of driving a day.
+// About 16 years of one hour of driving a day.
 export const MAX_FILE_BYTES = 2e9;
-// The largest values written, a sample block or a long trip's route, take under 0.5 MB.
+// A sample block takes 0.2 MB; a route would need about 30,000 points to reach this.
 export const MAX_VALUE_BYTES = 2e6;
 // The format itself nests four levels deep.
 export const MAX_NESTING_DEPTH = 8;

@@ -1,4 +1,7 @@
-import { listTables, recreateTables } from "../../database/backup/liveSchema";
+import {
+  listBackupTables,
+  recreateTables,
+} from "../../database/backup/liveSchema";
 import {
   listBlockColumnNames,
   SAMPLE_TABLE_NAME,
@@ -67,7 +70,7 @@ export const loadBackupTables = async (
 ) => {
   await recreateTables(transaction, header.schemaVersion);
   await deferForeignKeys(transaction);
-  const tables = await listTables(transaction);
+  const tables = await listBackupTables(transaction);
   validateHeaderAgainstTables(header, tables);
 
   const loaders = new Map(

@@ -1,5 +1,8 @@
 import { sum } from "simple-statistics";
-import { countTableRows, listTables } from "../../database/backup/liveSchema";
+import {
+  countTableRows,
+  listBackupTables,
+} from "../../database/backup/liveSchema";
 import {
   listBlockColumnNames,
   readSampleBlocks,
@@ -85,7 +88,7 @@ export const writeBackupFile = async (services, { onProgress } = {}) => {
   );
   try {
     return await database.transact(async (transaction) => {
-      const tables = await listTables(transaction);
+      const tables = await listBackupTables(transaction);
       const header = await buildHeader(transaction, services, tables);
       await writeDocument(transaction, file, { header, tables, onProgress });
       return { uri: file.uri, header };

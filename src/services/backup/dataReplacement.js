@@ -4,6 +4,7 @@ import {
   truncateWriteAheadLog,
 } from "../../database/backup/liveSchema";
 import { SCHEMA_VERSION } from "../../database/migrate";
+import { convertDiskFullError } from "./backupErrors";
 import { pickDevicePreferences } from "./backupFormat";
 import { runWithExclusiveAccess } from "./exclusiveAccess";
 
@@ -17,7 +18,7 @@ export const replaceStoredData = async (
   { database, preferences },
   replaceTables,
 ) => {
-  let replacedValues = null;
+  let valuesToRevert = null;
   try {
     await database.transact(async (transaction) => {
       const newValues = await replaceTables(transaction);
@@ -26,13 +27,15 @@ export const replaceStoredData = async (
         ...pickDevicePreferences(currentValues),
         ...newValues,
       });
-      replacedValues = currentValues;
+      valuesToRevert = currentValues;
     });
-    replacedValues = null;
+    valuesToRevert = null;
+  } catch (error) {
+    throw convertDiskFullError(error);
   } finally {
     // This frees space for the revert. Its own failure changes no data.
     await truncateWriteAheadLog(database).catch(() => {});
-    if (replacedValues) await preferences.replace(replacedValues);
+    if (valuesToRevert) await preferences.replace(valuesToRevert);
   }
 };
 

@@ -4,6 +4,8 @@ import { SAMPLE_TABLE_NAME } from "../../database/backup/sampleBlocks";
 import { calendarDateSchema, instantSchema } from "./backupFormat";
 
 const MAX_UTC_OFFSET_MIN = 24 * 60;
+// A sample block holds only arrays of integers and nulls.
+const NON_SAMPLE_CHARACTER_PATTERN = /[^\d,[\]nul-]/;
 
 const SCHEMAS_BY_TYPE = {
   TEXT: z.string(),
@@ -13,7 +15,7 @@ const SCHEMAS_BY_TYPE = {
 
 const sampleBlockSchema = z.strictObject({
   tripKey: z.int(),
-  rows: z.string(),
+  rows: z.string().refine((text) => !NON_SAMPLE_CHARACTER_PATTERN.test(text)),
 });
 
 const buildJsonTextSchema = (valueSchema) =>

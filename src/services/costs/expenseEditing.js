@@ -14,17 +14,21 @@ import { buildQuantitySchema, buildTextSchema } from "../../utils/fieldSchemas";
 // Admits currencies in which a repair costs hundreds of millions.
 const MAX_AMOUNT_MINOR = 1e11;
 
-export const buildExpenseFormSchema = (formatter) =>
-  z.object({
+/** Of an expense that a service record owns, only the amount can be edited. */
+export const buildExpenseFormSchema = (formatter, { serviceRecordId }) => {
+  const amountMinor = buildQuantitySchema(formatter, "moneyMinor", {
+    min: 1,
+    max: MAX_AMOUNT_MINOR,
+  });
+  if (serviceRecordId) return z.object({ amountMinor });
+  return z.object({
+    amountMinor,
     category: z.enum(EXPENSE_CATEGORY_KEYS),
-    amountMinor: buildQuantitySchema(formatter, "moneyMinor", {
-      min: 1,
-      max: MAX_AMOUNT_MINOR,
-    }),
-    date: z.iso.date("Choose a date."),
     coveredMonthCount: z.int().min(1).max(MAX_COVERED_MONTH_COUNT).nullable(),
+    date: z.iso.date("Choose a date."),
     note: buildTextSchema({ maxLength: 500 }),
   });
+};
 
 /**
  * Adds `expense`, or updates it when it has an `id`. The service record that
