@@ -8,7 +8,7 @@ import {
 } from "./vehicleState";
 
 const REQUIRED_COLUMNS = ["t", "speedKmh"];
-const BLOCK_COLUMN = /^block(\d+)V$/;
+const BLOCK_COLUMN = /^block([1-9]\d?)V$/;
 const MAX_DURATION_HOURS = 12;
 // A pedal column that never falls below this is the absolute sensor, not travel.
 const MIN_SENSOR_REST_PCT = 8;
@@ -55,8 +55,11 @@ const validateTimes = (rows) => {
       `Row ${index + 1}: t is ${rows[index].t}, earlier than the previous row`,
     );
   }
-  if (rows.at(-1).t - rows[0].t > MAX_DURATION_HOURS * MS_PER_HOUR) {
-    throw new UserError(`t spans more than ${MAX_DURATION_HOURS} hours`);
+  const durationMs = rows.at(-1).t - rows[0].t;
+  if (durationMs === 0 || durationMs > MAX_DURATION_HOURS * MS_PER_HOUR) {
+    throw new UserError(
+      `t spans ${durationMs} ms, expected more than 0 and at most ${MAX_DURATION_HOURS} hours`,
+    );
   }
 };
 
@@ -104,6 +107,9 @@ export const parseDriveRows = (text) => {
     dropPartialBlocks(parseRow(record, columns, index + 1), blockCount),
   );
   validateTimes(rows);
+  if (!rows.some((row) => "speedKmh" in row)) {
+    throw new UserError("The column speedKmh has no value");
+  }
   return convertPedalToSensorPoints(rows).map((row) => ({
     ...row,
     t: row.t - rows[0].t,
