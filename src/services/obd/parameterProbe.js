@@ -1,6 +1,12 @@
 import { readParameters } from "./parameterReader";
 import { isTruncated, retryUntilOk } from "./replyStatus";
 
+// The result is stored with the car, and a timeout says nothing about the car.
+const retryUntilConclusive = async (sendAttempt) => {
+  const result = await retryUntilOk(sendAttempt);
+  return result.status === "timeout" ? retryUntilOk(sendAttempt) : result;
+};
+
 /** Returns a probe that tests parameters by the data they return, each at most once. */
 export const createParameterProbe = (session) => {
   const results = new Map();
@@ -14,14 +20,14 @@ export const createParameterProbe = (session) => {
   const testParameter = async (parameter) => {
     if (!results.has(parameter)) {
       const sendAttempt = () => readParameters(session, [parameter]);
-      results.set(parameter, await retryUntilOk(sendAttempt));
+      results.set(parameter, await retryUntilConclusive(sendAttempt));
     }
     return hasAnswered(parameter);
   };
 
   /** Resolves to true when one request returns all of `parameters`. */
   const testBatch = async (parameters) => {
-    const { status } = await retryUntilOk(async () => {
+    const { status } = await retryUntilConclusive(async () => {
       const result = await readParameters(session, parameters);
       const isPartial =
         result.status === "ok" && result.byteCounts.includes(null);
