@@ -18,6 +18,16 @@ import { getFuelPriceMilli, planTrips } from "./tripPlans";
 const SAMPLED_TRIP_COUNT = 3;
 // Halves the load time, and still fills the 2 s window of the speed history.
 const UNSTORED_SAMPLE_INTERVAL_SEC = 2;
+// A trip's health records take 11 statements, so only some older trips get them.
+const RECENT_TRIP_COUNT = 40;
+const OLDER_HEALTH_TRIP_STRIDE = 5;
+
+const selectHealthTrips = (trips) =>
+  trips.filter(
+    (_, index) =>
+      index >= trips.length - RECENT_TRIP_COUNT ||
+      index % OLDER_HEALTH_TRIP_STRIDE === 0,
+  );
 
 const addMissingPlaces = async (services) => {
   const places = await listPlaces(services.database);
@@ -92,7 +102,7 @@ const addCarHistory = async (services, sampleCar) => {
   if (tripCount > 0) return car;
 
   const trips = await addTrips(services, car, sampleCar, { fromDate, toDate });
-  await addSampleCarRecords(services, { car, trips });
+  await addSampleCarRecords(services, { car, trips: selectHealthTrips(trips) });
   await addSampleExpenses(services, { car, trips });
   return car;
 };
@@ -104,11 +114,12 @@ const addCarHistory = async (services, sampleCar) => {
 export const loadSampleHistory = async (services, sampleCars = SAMPLE_CARS) => {
   const [firstCar] = await services.database.transact(async (database) => {
     const transactionServices = { ...services, database };
-    await addMissingPlaces(transactionServices);
     const cars = [];
     for (const sampleCar of sampleCars) {
       cars.push(await addCarHistory(transactionServices, sampleCar));
     }
+    // Saving the places last matches all trips in a few statements.
+    await addMissingPlaces(transactionServices);
     return cars;
   });
   await services.preferences.update({ selectedCarId: firstCar.id });

@@ -8,8 +8,16 @@ import { ProgressBar } from "../common/ProgressBar";
 import { TintedIcon } from "../common/TintedIcon";
 import { buildHabitMetrics } from "./habitMetrics";
 
-const buildFacts = ({ tone, tip, rule }) => [
-  { icon: "lightbulb-on-outline", tone, title: "Try next time", text: tip },
+// The top tenth of fleet trips scores this or more.
+const MIN_EXCELLENT_SCORE = 95;
+
+const buildFacts = ({ tone, tip, rule }, score) => [
+  {
+    icon: "lightbulb-on-outline",
+    tone,
+    title: score >= MIN_EXCELLENT_SCORE ? "Keep it up" : "Try next time",
+    text: tip,
+  },
   {
     icon: "information-outline",
     tone: "secondary",
@@ -51,7 +59,7 @@ export const HabitDetails = ({ trip, habit }) => {
       <Card>
         <MetricGrid metrics={buildHabitMetrics(habit, trip, formatter)} />
       </Card>
-      <FactCard facts={buildFacts(habit)} />
+      <FactCard facts={buildFacts(habit, score)} />
     </>
   );
 };

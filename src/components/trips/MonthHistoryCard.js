@@ -7,9 +7,14 @@ import { Notice } from "../common/Notice";
 import { TrendChart } from "../common/TrendChart";
 
 const MEASURES = [
-  { value: "mpg", label: "Economy", quantity: "economyMpg" },
-  { value: "costMinor", label: "Cost", quantity: "moneyMinor" },
-  { value: "distanceMi", label: "Distance", quantity: "distanceMi" },
+  { value: "mpg", label: "Economy", quantity: "economyMpg", type: "line" },
+  { value: "costMinor", label: "Cost", quantity: "moneyMinor", type: "bar" },
+  {
+    value: "distanceMi",
+    label: "Distance",
+    quantity: "distanceMi",
+    type: "bar",
+  },
 ];
 
 /** Charts the monthly sums in `history`, oldest first, and highlights the last one. */
@@ -22,7 +27,9 @@ export const MonthHistoryCard = ({ history }) => {
     );
   }
 
-  const { label, quantity } = MEASURES.find(({ value }) => value === field);
+  const { label, quantity, type } = MEASURES.find(
+    ({ value }) => value === field,
+  );
   const rows = history.map((sums) => ({
     month: formatCalendarDate(sums.monthStart, "MMM"),
     value: formatter.convertToDisplay(quantity, sums[field]),
@@ -39,11 +46,12 @@ export const MonthHistoryCard = ({ history }) => {
         onChange={setField}
       />
       <TrendChart
-        type="bar"
+        type={type}
         data={rows}
         xKey="month"
         yKey="value"
-        getPointTone={(row) => (row === rows.at(-1) ? "primary" : "track")}
+        yDomain={{ includeZero: type === "bar", nice: true }}
+        getPointTone={(row) => (row === rows.at(-1) ? "text" : null)}
         unitLabel={formatter.getUnitLabel(quantity)}
         description={`${label} by month: ${rowTexts.join(", ")}`}
       />

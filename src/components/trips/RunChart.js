@@ -21,6 +21,7 @@ export const RunChart = ({ trip, earlierRuns, tone }) => {
       data={rows}
       xKey="id"
       yKey="economy"
+      yDomain={{ includeZero: false, nice: true }}
       formatXLabel={formatRunDate}
       getPointTone={({ id }) => (id === trip.id ? tone : null)}
       unitLabel={`${formatter.getUnitLabel("economyMpg")} by run`}

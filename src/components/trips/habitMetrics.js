@@ -30,7 +30,6 @@ export const buildHabitMetrics = (habit, trip, formatter) => [
   {
     label: habit.shareLabel,
     value: formatShare(trip[habit.shareField]),
-    color: `${habit.tone}Text`,
   },
   ...buildContextMetrics(trip, formatter)[habit.key],
 ];

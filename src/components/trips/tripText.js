@@ -45,7 +45,8 @@ export const formatTimeOfDay = (trip, atMs) =>
 /** Returns "18 min" or "1 h 5 min". */
 export const formatElapsedTime = (durationMs) => {
   if (durationMs === null) return UNKNOWN_VALUE_TEXT;
-  const totalMinutes = Math.ceil(Math.max(durationMs, 0) / MS_PER_MINUTE);
+  const totalMinutes = Math.round(durationMs / MS_PER_MINUTE);
+  if (totalMinutes < 1) return "Under 1 min";
   const hours = Math.floor(totalMinutes / 60);
   const minutesText = `${totalMinutes % 60} min`;
   return hours > 0 ? `${hours} h ${minutesText}` : minutesText;

@@ -7,10 +7,13 @@ import { Icon } from "../../common/Icon";
 import { Touchable } from "../../common/Touchable";
 
 const CALLOUT_WIDTH = 240;
+const CALLOUT_GAP = 8;
 
-/** Returns the style that puts a callout above `point` and inside a view of `size`. */
+/** Returns the style that puts a callout next to `point`, towards the centre of a view of `size`. */
 const getCalloutPosition = (point, size) => ({
-  bottom: size.height - point.y + MIN_TOUCH_SIZE,
+  ...(point.y > size.height / 2
+    ? { bottom: size.height - point.y + MIN_TOUCH_SIZE }
+    : { top: point.y + CALLOUT_GAP }),
   left: Math.min(
     Math.max(point.x - CALLOUT_WIDTH / 2, GUTTER),
     size.width - CALLOUT_WIDTH - GUTTER,

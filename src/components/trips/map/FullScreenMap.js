@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER } from "../../../constants/layout";
@@ -10,15 +11,16 @@ import { getTripTitle } from "../tripText";
 import { RouteLegend } from "./RouteLegend";
 import { RouteMap } from "./RouteMap";
 
-// The route and Google's attribution stay clear of the two floating cards.
 const TITLE_CARD_CLEARANCE = 84;
-const LEGEND_CARD_CLEARANCE = 76;
+const INITIAL_LEGEND_HEIGHT = 50;
 
+/** The route under two floating cards, which cover neither it nor Google's attribution. */
 export const FullScreenMap = ({ detail }) => {
   const { trip, geometry } = detail;
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { top, bottom } = useSafeAreaInsets();
+  const [legendHeight, setLegendHeight] = useState(INITIAL_LEGEND_HEIGHT);
 
   return (
     <View style={styles.fill}>
@@ -26,7 +28,7 @@ export const FullScreenMap = ({ detail }) => {
         detail={detail}
         insets={{
           top: top + TITLE_CARD_CLEARANCE,
-          bottom: bottom + LEGEND_CARD_CLEARANCE,
+          bottom: bottom + GUTTER + legendHeight,
         }}
         isInteractive
       />
@@ -45,7 +47,10 @@ export const FullScreenMap = ({ detail }) => {
           </AppText>
         </View>
       </Card>
-      <Card style={[styles.floatingCard, { bottom: bottom + GUTTER }]}>
+      <Card
+        onLayout={(event) => setLegendHeight(event.nativeEvent.layout.height)}
+        style={[styles.floatingCard, { bottom: bottom + GUTTER }]}
+      >
         <RouteLegend geometry={geometry} />
       </Card>
     </View>

@@ -2,7 +2,8 @@ import { useOnlineMaps } from "../../../hooks/useOnlineMaps";
 import { RouteDrawing } from "./RouteDrawing";
 import { StreetMap } from "./StreetMap";
 
-const NO_INSETS = { top: 0, bottom: 0 };
+// A pin extends upwards from its position.
+const DEFAULT_INSETS = { top: 24, bottom: 0 };
 
 /**
  * Fills its parent with the route of a trip `detail`: on the street map when
@@ -11,7 +12,7 @@ const NO_INSETS = { top: 0, bottom: 0 };
  */
 export const RouteMap = ({
   detail,
-  insets = NO_INSETS,
+  insets = DEFAULT_INSETS,
   isInteractive = false,
 }) => {
   const { maps } = useOnlineMaps();
