@@ -1,9 +1,10 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import { createSerialQueue } from "../utils/serialQueue";
+import { convertKmhToMps } from "../utils/units";
 
 const TRIP_LOCATION_TASK = "trip-location";
-const KMH_PER_METER_PER_SECOND = 3.6;
+const MPS_PER_KMH = convertKmhToMps(1);
 // The system can wait indefinitely for a fix indoors.
 const CURRENT_POSITION_TIMEOUT_MS = 20_000;
 
@@ -28,9 +29,7 @@ const convertLocation = ({ timestamp, coords }) => ({
   at: Math.round(timestamp),
   lat: coords.latitude,
   lng: coords.longitude,
-  speedKmh: isMeasured(coords.speed)
-    ? coords.speed * KMH_PER_METER_PER_SECOND
-    : null,
+  speedKmh: isMeasured(coords.speed) ? coords.speed / MPS_PER_KMH : null,
   accuracyM: isMeasured(coords.accuracy) ? coords.accuracy : null,
 });
 

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { Platform } from "react-native";
 import MapView, {
   Circle,
@@ -6,9 +7,26 @@ import MapView, {
   PROVIDER_GOOGLE,
 } from "react-native-maps";
 
-const GoogleMapView = (props) => (
-  <MapView {...props} provider={PROVIDER_GOOGLE} />
-);
+// On Android, a change of `mapPadding` between layout and `onMapReady`
+// dereferences a null map (applyBaseMapPadding in MapView.java).
+const GoogleMapView = ({ mapPadding, onMapReady, ...mapProps }) => {
+  const [initialPadding] = useState(mapPadding);
+  const [isReady, setIsReady] = useState(false);
+
+  const handleMapReady = (event) => {
+    setIsReady(true);
+    onMapReady?.(event);
+  };
+
+  return (
+    <MapView
+      {...mapProps}
+      provider={PROVIDER_GOOGLE}
+      mapPadding={isReady ? mapPadding : initialPadding}
+      onMapReady={handleMapReady}
+    />
+  );
+};
 
 /**
  * Returns `{ MapView, Polyline, Marker, Circle }` of react-native-maps with the

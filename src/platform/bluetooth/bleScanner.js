@@ -8,8 +8,6 @@ const SCAN_OPTIONS = { scanMode: SCAN_MODE_LOW_LATENCY, allowDuplicates: true };
 // Android refuses a sixth scan start within 30 s.
 const MAX_SCAN_START_COUNT = 5;
 const SCAN_START_WINDOW_MS = 31_000;
-// A device advertises up to 50 times a second.
-const MIN_REPORT_INTERVAL_MS = 1000;
 
 const convertDevice = ({ id, localName, name, rssi }) => ({
   id,
@@ -18,19 +16,6 @@ const convertDevice = ({ id, localName, name, rssi }) => ({
   // iOS reports 127 for an unknown signal strength.
   rssi: rssi < 0 ? rssi : null,
 });
-
-/** Returns `onDevice` limited to one call per interval for each id and name. */
-const throttleReports = (clock, onDevice) => {
-  const reportTimesByKey = new Map();
-  return (device) => {
-    const key = `${device.id} ${device.name}`;
-    const nowMs = clock.getMonotonicMs();
-    const lastReportMs = reportTimesByKey.get(key) ?? -Infinity;
-    if (nowMs - lastReportMs < MIN_REPORT_INTERVAL_MS) return;
-    reportTimesByKey.set(key, nowMs);
-    onDevice(device);
-  };
-};
 
 /** Returns the scanning half of the AdapterLink. Starting a scan stops the previous one. */
 export const createBleScanner = ({ getReadyManager, clock }) => {
@@ -87,11 +72,7 @@ export const createBleScanner = ({ getReadyManager, clock }) => {
 
   const startScan = ({ onDevice, onError }) => {
     stopScan();
-    const scan = {
-      onDevice: throttleReports(clock, onDevice),
-      onError,
-      cleanups: [],
-    };
+    const scan = { onDevice, onError, cleanups: [] };
     activeScan = scan;
     runScan(scan).catch((error) => failScan(scan, error));
     return () => {

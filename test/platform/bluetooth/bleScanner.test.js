@@ -24,15 +24,12 @@ test("scans without a service filter in low-latency mode", async () => {
   );
 });
 
-test("reports a device at most once a second", async () => {
-  const { clock, peripheral, onDevice } = await startScan();
+test("reports the id, advertised name and rssi of a device", async () => {
+  const { peripheral, onDevice } = await startScan();
 
-  for (let elapsedMs = 0; elapsedMs < 2000; elapsedMs += 100) {
-    peripheral.scan.onDevice(DEVICE);
-    await clock.advance(100);
-  }
+  peripheral.scan.onDevice(DEVICE);
 
-  expect(onDevice.mock.calls).toEqual([[DEVICE], [DEVICE]]);
+  expect(onDevice.mock.calls).toEqual([[DEVICE]]);
 });
 
 test("reports an adapter that another app has connected, with null rssi", async () => {
