@@ -16,6 +16,7 @@ const parseFileText = (text) => {
   try {
     return isAdapterLog(text) ? parseAdapterLog(text) : JSON.parse(text);
   } catch (error) {
+    // A JSON error quotes the input, which may hold line breaks or binary data.
     const reason = error.message.replace(/[^!-~]+/g, " ");
     throw new UserError(
       `The file is not a vehicle recording or a usable adapter log: ${reason}`,

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createDrive, parseDriveCsv } from "../../../dev/simulator/drives";
 import { UserError } from "../../../src/utils/userError";
 

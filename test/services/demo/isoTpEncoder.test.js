@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { encodeByte } from "../../../src/services/demo/hexEncoding";
 import { encodeFrames } from "../../../src/services/demo/isoTpEncoder";
 import { parseReply } from "../../../src/services/obd/replyParser";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { decodeVin } from "../../../src/services/vehicle/vinDecoder";
 
 const OTHER_MAKE = { make: null, model: null, year: null, powertrain: null };
