@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { useReducer } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { App } from "../src/App";
 import { createDevPlatform } from "./devPlatform";
@@ -8,11 +9,18 @@ import { createSimulation } from "./panel/simulation";
 const simulation = createSimulation();
 const platform = createDevPlatform(simulation);
 
-const DevRoot = () => (
-  <SafeAreaProvider>
-    <App platform={platform} />
-    <DevPanel platform={platform} simulation={simulation} />
-  </SafeAreaProvider>
-);
+const DevRoot = () => {
+  const [appKey, remountApp] = useReducer((key) => key + 1, 0);
+  return (
+    <SafeAreaProvider>
+      <App key={appKey} platform={platform} />
+      <DevPanel
+        platform={platform}
+        simulation={simulation}
+        onRemountApp={remountApp}
+      />
+    </SafeAreaProvider>
+  );
+};
 
 registerRootComponent(DevRoot);

@@ -6,7 +6,7 @@ import { PhoneControls } from "./PhoneControls";
 import { SampleHistoryButton } from "./SampleHistoryButton";
 import { SimulationControls } from "./SimulationControls";
 
-export const DevPanel = ({ platform, simulation }) => {
+export const DevPanel = ({ platform, simulation, onRemountApp }) => {
   const [isOpen, setIsOpen] = useState(false);
   const closePanel = () => setIsOpen(false);
   return (
@@ -21,7 +21,11 @@ export const DevPanel = ({ platform, simulation }) => {
       </Pressable>
       {isOpen ? (
         <SheetModal title="Dev panel" onClose={closePanel}>
-          <SampleHistoryButton platform={platform} onLoaded={closePanel} />
+          <SampleHistoryButton
+            platform={platform}
+            onLoaded={closePanel}
+            onSkipOnboarding={onRemountApp}
+          />
           <SimulationControls simulation={simulation} />
           <PhoneControls platform={platform} />
         </SheetModal>

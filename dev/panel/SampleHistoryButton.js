@@ -4,7 +4,11 @@ import { Notice } from "../../src/components/common/Notice";
 import { getAppServices } from "../../src/services/appServices";
 import { loadSampleHistory } from "../sampleHistory/sampleHistory";
 
-export const SampleHistoryButton = ({ platform, onLoaded }) => {
+export const SampleHistoryButton = ({
+  platform,
+  onLoaded,
+  onSkipOnboarding,
+}) => {
   const [isLoading, setIsLoading] = useState(false);
   const [error, setError] = useState(null);
 
@@ -13,8 +17,11 @@ export const SampleHistoryButton = ({ platform, onLoaded }) => {
     try {
       const services = await getAppServices(platform);
       await loadSampleHistory(services);
-      await services.preferences.update({ hasCompletedOnboarding: true });
       await services.refreshDerivedData();
+      if (!services.preferences.get().hasCompletedOnboarding) {
+        await services.preferences.update({ hasCompletedOnboarding: true });
+        onSkipOnboarding();
+      }
       onLoaded();
     } catch (loadError) {
       setError(loadError);

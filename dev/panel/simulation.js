@@ -1,10 +1,8 @@
 import { createStore } from "zustand/vanilla";
-import { DEMO_DRIVE } from "../../src/services/demo/demoDrive";
 import { createAdapterSimulator } from "../simulator/adapterSimulator";
 import { GENERATED_VEHICLES } from "../simulator/generatedVehicles";
 import { createScaledClock } from "../standIns/scaledClock";
-
-const LOOPED_DRIVE = { ...DEMO_DRIVE, durationMs: Infinity };
+import { createParkingDrive, LOOPED_DRIVE } from "./panelDrives";
 
 /** Returns the dev entry point's clock and car, with the dev panel's controls and their `store`. */
 export const createSimulation = () => {
@@ -21,6 +19,12 @@ export const createSimulation = () => {
     vehicle: GENERATED_VEHICLES[store.getState().vehicleKey],
   });
 
+  const parkCar = async () => {
+    const { speedKmh } = simulator.getVehicleState();
+    await simulator.playDrive(createParkingDrive(speedKmh));
+    if (store.getState().carState !== "driving") simulator.stopDrive();
+  };
+
   return {
     store,
     clock,
@@ -35,8 +39,10 @@ export const createSimulation = () => {
     /** `carState` is "off", "parked" or "driving". */
     setCarState: (carState) => {
       simulator.setIgnition(carState !== "off");
-      if (carState === "driving") simulator.playDrive(LOOPED_DRIVE);
-      else simulator.stopDrive();
+      const wasDriving = store.getState().carState === "driving";
+      if (carState === "driving" && !wasDriving)
+        simulator.playDrive(LOOPED_DRIVE);
+      if (carState !== "driving" && wasDriving) parkCar();
       store.setState({ carState });
     },
     setPlugged: (isPlugged) => {
