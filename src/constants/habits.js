@@ -34,7 +34,7 @@ export const HABITS = [
     notRatedReason:
       "There was too little driving where the engine could switch off.",
     tip: "Once you’re up to speed, lift off fully until the engine stops, then rest your foot lightly on the pedal.",
-    lessonTitle: "Glide with the engine off",
+    lessonTitle: "Lift off and glide",
     lessonSteps: [
       "Get up to the speed of traffic. Gliding works best at town speeds, once the engine is warm.",
       "When you see “Ease off”, lift your foot fully for a second or two. The engine stops.",

@@ -31,6 +31,7 @@ export const EconomyTrendCard = ({ reviews }) => {
         xKey="week"
         series={series}
         legend
+        yDomain={{ includeZero: false, nice: true }}
         unitLabel={`${formatter.getUnitLabel("economyMpg")} by week`}
         description={`Fuel economy by week, oldest first: ${chartedReviews.map(formatter.formatEconomy).join(", ")}`}
       />

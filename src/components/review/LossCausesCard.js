@@ -6,6 +6,7 @@ import { Card } from "../common/Card";
 import { Notice } from "../common/Notice";
 import { Row } from "../common/Row";
 import { TintedIcon } from "../common/TintedIcon";
+import { formatFuelAmount } from "../trips/tripText";
 import { LabeledBar } from "./LabeledBar";
 
 /** The ranked `causes` of a review, with a tip against the largest. */
@@ -30,7 +31,7 @@ export const LossCausesCard = ({ causes }) => {
             {gallons > 0 ? (
               <LabeledBar
                 label={name}
-                value={formatter.formatQuantity("volumeGal", gallons)}
+                value={formatFuelAmount(formatter, gallons)}
                 progress={gallons / largestLoss.gallons}
                 tone="warning"
               />

@@ -26,7 +26,7 @@ export const describeResult = ({ fuelGal, gallonsSaved }) => {
     return "Level with the average driver";
   }
   const direction = savedShare > 0 ? "less" : "more";
-  return `${formatShare(Math.abs(savedShare))} ${direction} gas than the average driver`;
+  return `${formatShare(Math.abs(savedShare))} ${direction} gas than average`;
 };
 
 /** Returns "12 trips · 0.42 gal saved". */

@@ -1,14 +1,15 @@
 import { addCalendarDays, getLocalDate } from "../../utils/calendarDates";
-import { MS_PER_HOUR, MS_PER_MINUTE } from "../../utils/units";
+import { MS_PER_HOUR } from "../../utils/units";
+import { getInstantAtHour } from "../maintenance/localTime";
 
 // A review week runs from Sunday 18:00 to Sunday 18:00 local time. Its
 // `weekStart` is the calendar date of the first of those Sundays.
-const REVIEW_TIME_OF_DAY_MS = 18 * MS_PER_HOUR;
+const REVIEW_HOUR = 18;
 const DAYS_PER_WEEK = 7;
 
 /** Returns the `weekStart` of the instant `atMs` at `utcOffsetMin`. */
 export const getWeekStart = (atMs, utcOffsetMin) => {
-  const date = getLocalDate(atMs - REVIEW_TIME_OF_DAY_MS, utcOffsetMin);
+  const date = getLocalDate(atMs - REVIEW_HOUR * MS_PER_HOUR, utcOffsetMin);
   const daysSinceSunday = new Date(date).getUTCDay();
   return addCalendarDays(date, -daysSinceSunday);
 };
@@ -23,10 +24,5 @@ export const getWeekEnd = (weekStart) =>
   addCalendarDays(weekStart, DAYS_PER_WEEK);
 
 /** Returns the instant at which the week ends in the time zone of `clock`. */
-export const getWeekEndAt = (clock, weekStart) => {
-  const wallTimeMs = Date.parse(getWeekEnd(weekStart)) + REVIEW_TIME_OF_DAY_MS;
-  const convertWithOffsetAt = (atMs) =>
-    wallTimeMs - clock.getUtcOffsetMin(atMs) * MS_PER_MINUTE;
-  // Daylight saving changes on Sundays, so the first pass can use the old offset.
-  return convertWithOffsetAt(convertWithOffsetAt(wallTimeMs));
-};
+export const getWeekEndAt = (clock, weekStart) =>
+  getInstantAtHour(clock, getWeekEnd(weekStart), REVIEW_HOUR);

@@ -6,9 +6,9 @@ const SCORE_WEIGHTS_PCT = { accelScore: 35, glideScore: 35, brakeScore: 30 };
 // A scale lists the shares that earn these scores. Its three middle values are
 // the 10th, 50th and 90th percentiles of the recorded fleet (docs/scoring.md).
 const SCALE_SCORES = [0, 40, 70, 95, 100];
-const ACCEL_SCALE = [0.3, 0.77, 0.9, 0.98, 1];
+const ACCEL_SCALE = [0.3, 0.76, 0.87, 0.975, 1];
 const BRAKE_SCALE = [0.5, 0.87, 0.96, 0.995, 1];
-const FLEET_GLIDE_SCALE = [0, 0.13, 0.33, 0.52, 0.65];
+const FLEET_GLIDE_SCALE = [0, 0.15, 0.33, 0.52, 0.65];
 const FLEET_MEDIAN_GLIDE_SHARE = FLEET_GLIDE_SCALE[2];
 // Generations differ in how readily they stop the engine, whoever drives.
 const MEDIAN_GLIDE_SHARE_BY_FAMILY = { gen2: 0.25, gen3: 0.39, tnga: 0.39 };

@@ -1,12 +1,13 @@
-// Percent of pedal above its rest value, below which the engine can stop.
+// The pedal position below which the engine can stay off, in points of the OBD
+// sensor above its rest value. Full pedal travel spans about 59 points.
 const RECORDED_THRESHOLDS = [
-  { model: "Prius", family: "gen2", thresholdPct: 20 },
-  { model: "Prius v", family: "gen3", thresholdPct: 20 },
-  { model: "Prius c", family: "gen3", thresholdPct: 10 },
-  { model: "Yaris Hybrid", family: "gen3", thresholdPct: 20 },
+  { model: "Prius", family: "gen2", thresholdPct: 12 },
+  { model: "Prius v", family: "gen3", thresholdPct: 11 },
+  { model: "Prius c", family: "gen3", thresholdPct: 9 },
+  { model: "Yaris Hybrid", family: "gen3", thresholdPct: 10 },
 ];
 
-const FAMILY_THRESHOLDS_PCT = { gen2: 20, gen3: 20, tnga: 20, standard: 20 };
+const FAMILY_THRESHOLDS_PCT = { gen2: 12, gen3: 11, tnga: 11, standard: 11 };
 
 /**
  * Returns `{ thresholdPct, isEstimate }`. A model without a recorded pedal trace

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { sum } from "simple-statistics";
 import { LOSS_CAUSES } from "../../../src/constants/lossCauses";
 import { buildSpeedChangePhases } from "../../helpers/sampleTraces";
