@@ -10,6 +10,9 @@ import { Icon } from "../common/Icon";
 import { Row } from "../common/Row";
 import { Touchable } from "../common/Touchable";
 
+// With a longer value, the metrics in large type wrap on a 360 px screen.
+const MAX_LARGE_VALUE_LENGTH = 6;
+
 const buildMetrics = (totals, formatter) => [
   {
     label: totals.tripCount === 1 ? "Trip" : "Trips",
@@ -38,7 +41,10 @@ const buildMetrics = (totals, formatter) => [
 export const MonthHeader = ({ carId, monthStart, totals }) => {
   const navigation = useNavigation();
   const palette = usePalette();
-  const formatter = useFormatter();
+  const metrics = buildMetrics(totals, useFormatter());
+  const hasLongValues = metrics.some(
+    ({ value }) => value.length > MAX_LARGE_VALUE_LENGTH,
+  );
 
   return (
     <Touchable
@@ -52,9 +58,12 @@ export const MonthHeader = ({ carId, monthStart, totals }) => {
         <Icon name="chevron-right" color="onFill" />
       </Row>
       <Row style={styles.metrics}>
-        {buildMetrics(totals, formatter).map(({ label, value }) => (
+        {metrics.map(({ label, value }) => (
           <View key={label}>
-            <AppText variant="section" color="onFill">
+            <AppText
+              variant={hasLongValues ? "strong" : "section"}
+              color="onFill"
+            >
               {value}
             </AppText>
             <AppText variant="secondary" color="onFill">

@@ -1,40 +1,31 @@
 import { useState } from "react";
 import { useFormatter } from "../../hooks/useFormatter";
 import { formatCalendarDate } from "../../utils/calendarDates";
+import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { ChoiceChips } from "../common/ChoiceChips";
-import { Notice } from "../common/Notice";
 import { TrendChart } from "../common/TrendChart";
 
 const MEASURES = [
-  { value: "mpg", label: "Economy", quantity: "economyMpg", type: "line" },
-  { value: "costMinor", label: "Cost", quantity: "moneyMinor", type: "bar" },
-  {
-    value: "distanceMi",
-    label: "Distance",
-    quantity: "distanceMi",
-    type: "bar",
-  },
+  { value: "mpg", label: "Economy", quantity: "economyMpg" },
+  { value: "costMinor", label: "Cost", quantity: "moneyMinor" },
+  { value: "distanceMi", label: "Distance", quantity: "distanceMi" },
 ];
 
-/** Charts the monthly sums in `history`, oldest first, and highlights the last one. */
+/** Charts one measure of `history`, the monthly totals with the oldest first. */
 export const MonthHistoryCard = ({ history }) => {
   const formatter = useFormatter();
   const [field, setField] = useState("mpg");
-  if (history.length < 2) {
-    return (
-      <Notice message="There are no trips in the year before this month to compare it with." />
-    );
-  }
+  const { label, quantity } = MEASURES.find(({ value }) => value === field);
+  const isSum = field !== "mpg";
 
-  const { label, quantity, type } = MEASURES.find(
-    ({ value }) => value === field,
-  );
-  const rows = history.map((sums) => ({
-    month: formatCalendarDate(sums.monthStart, "MMM"),
-    value: formatter.convertToDisplay(quantity, sums[field]),
-    valueText: formatter.formatQuantity(quantity, sums[field]),
-  }));
+  const rows = history
+    .filter((totals) => totals[field] !== null)
+    .map((totals) => ({
+      month: formatCalendarDate(totals.monthStart, "MMM"),
+      value: formatter.convertToDisplay(quantity, totals[field]),
+      valueText: formatter.formatQuantity(quantity, totals[field]),
+    }));
   const rowTexts = rows.map(({ month, valueText }) => `${month} ${valueText}`);
 
   return (
@@ -45,16 +36,22 @@ export const MonthHistoryCard = ({ history }) => {
         value={field}
         onChange={setField}
       />
-      <TrendChart
-        type={type}
-        data={rows}
-        xKey="month"
-        yKey="value"
-        yDomain={{ includeZero: type === "bar", nice: true }}
-        getPointTone={(row) => (row === rows.at(-1) ? "text" : null)}
-        unitLabel={formatter.getUnitLabel(quantity)}
-        description={`${label} by month: ${rowTexts.join(", ")}`}
-      />
+      {rows.length > 1 ? (
+        <TrendChart
+          type={isSum ? "bar" : "line"}
+          data={rows}
+          xKey="month"
+          yKey="value"
+          yDomain={{ includeZero: isSum, nice: true }}
+          getPointTone={(row) => (row === rows.at(-1) ? "primary" : null)}
+          unitLabel={formatter.getUnitLabel(quantity)}
+          description={`${label} by month: ${rowTexts.join(", ")}`}
+        />
+      ) : (
+        <AppText variant="secondary">
+          The chart appears once there is an earlier month to compare with.
+        </AppText>
+      )}
     </Card>
   );
 };

@@ -50,7 +50,7 @@ export const RunComparisonCard = ({ trip, comparison }) => {
       {reasons.length > 0 ? (
         <View style={styles.reasons}>
           <AppText variant="strong" role="heading">
-            What made the difference
+            What was different
           </AppText>
           {reasons.map((reason) => (
             <RunReasonRow key={reason.cause} {...reason} />

@@ -61,7 +61,9 @@ const loadMonthlyHistory = async (database, { carId, monthStart }) => {
     toDate: addCalendarDays(addCalendarMonths(monthStart, 1), -1),
   });
   return monthlySums.map((sums) => ({
-    ...sums,
+    monthStart: sums.monthStart,
+    distanceMi: sums.distanceMi,
+    costMinor: sums.meteredDistanceMi > 0 ? sums.costMinor : null,
     mpg: calculateMpg(sums.meteredDistanceMi, sums.fuelGal),
   }));
 };
