@@ -12,13 +12,14 @@ import { TintedIcon } from "../common/TintedIcon";
 export const EndpointRow = ({
   label,
   icon,
+  tone,
   timeText,
   position,
   place,
   onOpenPlace,
 }) => (
   <Row>
-    <TintedIcon name={icon} size={20} />
+    <TintedIcon name={icon} tone={tone} size={20} />
     <View style={styles.texts}>
       <AppText variant="strong" numberOfLines={2}>
         {place?.name ?? label}

@@ -41,15 +41,17 @@ export const StreetMap = ({ maps, detail, insets, isInteractive }) => {
           strokeWidth={getRouteStyle(engineOn).width}
         />
       ))}
-      {listEndpoints(detail).map(({ label, timeText, position, place }) => (
-        <Marker
-          key={label}
-          coordinate={convertToMapCoordinate(position)}
-          pinColor={palette.primary}
-          title={place?.name ?? label}
-          description={timeText}
-        />
-      ))}
+      {listEndpoints(detail).map(
+        ({ label, tone, timeText, position, place }) => (
+          <Marker
+            key={label}
+            coordinate={convertToMapCoordinate(position)}
+            pinColor={palette[tone]}
+            title={place?.name ?? label}
+            description={timeText}
+          />
+        ),
+      )}
       {buildEventPins(events, PIN_MERGE_DISTANCE_M).map((pin) => (
         <Marker
           key={pin.events[0].t}

@@ -20,6 +20,7 @@ export const listEndpoints = ({ trip, geometry, fromPlace, toPlace }) => [
   {
     label: "Start",
     icon: "circle-slice-8",
+    tone: "primary",
     timeText: `Left at ${formatTimeOfDay(trip, trip.startAt)}`,
     position: geometry.routePoints[0],
     place: fromPlace,
@@ -27,6 +28,7 @@ export const listEndpoints = ({ trip, geometry, fromPlace, toPlace }) => [
   {
     label: "End",
     icon: "flag-checkered",
+    tone: "purple",
     timeText: `Arrived at ${formatTimeOfDay(trip, trip.endAt)}`,
     position: geometry.routePoints.at(-1),
     place: toPlace,
