@@ -1,5 +1,5 @@
+import { LOOPED_DRIVE } from "../../../dev/panel/panelDrives";
 import { createDrive } from "../../../dev/simulator/drives";
-import { GENERATED_DRIVE } from "../../../dev/simulator/generatedDrive";
 import { GENERATED_VEHICLES } from "../../../dev/simulator/generatedVehicles";
 import {
   createReplaySession,
@@ -11,7 +11,7 @@ const CRUISE = createDrive([
   { t: 0, speedKmh: 60, rpm: 1500, fuelRateLph: 3.6 },
   { t: 60_000 },
 ]);
-const TWO_LAPS = { ...GENERATED_DRIVE, durationMs: 176_000 };
+const TWO_LAPS = { ...LOOPED_DRIVE, durationMs: 176_000 };
 
 describe.each(["gen2", "gen3", "tnga"])("a %s vehicle", (family) => {
   test("yields the distance and fuel of the drive", async () => {
