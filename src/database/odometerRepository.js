@@ -10,6 +10,14 @@ export const deleteServiceOdometerReading = (database, serviceRecordId) =>
     serviceRecordId,
   ]);
 
+/** Deletes the driver's entries of the calendar date `date`, except those of services. */
+export const deleteOdometerEntries = (database, { carId, date }) =>
+  database.run(
+    `DELETE FROM odometerReadings
+     WHERE carId = ? AND date = ? AND source = 'driver' AND serviceRecordId IS NULL`,
+    [carId, date],
+  );
+
 /** Returns the newest reading at or before `toAt`, or null. */
 export const getLatestOdometerReading = (database, { carId, toAt }) =>
   selectRow(

@@ -4,9 +4,9 @@ import {
 } from "../services/maintenance/partSchedules";
 import { useDataQuery } from "./useDataQuery";
 
-export const useMaintenancePlan = (carId) =>
-  useDataQuery(["maintenancePlan", carId], (services) =>
-    getMaintenancePlan(services, carId),
+export const useMaintenancePlan = (car) =>
+  useDataQuery(["maintenancePlan", car.id], (services) =>
+    getMaintenancePlan(services, car),
   );
 
 /** Returns a query of the due part schedules of all cars. */

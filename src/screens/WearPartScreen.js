@@ -5,7 +5,7 @@ import { WearPartView } from "../components/maintenance/WearPartView";
 export const WearPartScreen = ({ route }) => (
   <StackScreen title="Part">
     <SelectedCarView>
-      {(car) => <WearPartView carId={car.id} partId={route.params.partId} />}
+      {(car) => <WearPartView car={car} partId={route.params.partId} />}
     </SelectedCarView>
   </StackScreen>
 );

@@ -69,7 +69,6 @@ export const CarOverview = ({ car, overview }) => {
   return (
     <>
       <AttentionCard sections={sections} />
-      <OtherCarsNotice selectedCarId={car.id} />
       <Row alignItems="stretch">{sections.slice(0, 2).map(renderTile)}</Row>
       <Row alignItems="stretch">{sections.slice(2).map(renderTile)}</Row>
       <CarRow
@@ -83,6 +82,7 @@ export const CarOverview = ({ car, overview }) => {
         trailing={<Icon name="pencil-outline" size={20} />}
         onPress={() => setIsEditing(true)}
       />
+      <OtherCarsNotice selectedCarId={car.id} />
       {isEditing ? (
         <CarFormModal
           car={car}

@@ -5,7 +5,7 @@ import { CarOverview } from "./CarOverview";
 
 export const CarOverviewView = ({ car }) => {
   const overviewQuery = useDataQuery(["carOverview", car.id], (services) =>
-    getCarOverview(services, car.id),
+    getCarOverview(services, car),
   );
   return (
     <QueryView query={overviewQuery}>

@@ -18,6 +18,14 @@ const PERIOD_OPTIONS = [
   { label: "All time", value: Infinity },
 ];
 
+const describeMissingKind = (car, kind, hasOtherReadings) => {
+  if (!canReportKind(car, kind)) return NOT_REPORTED_TEXT;
+  // A car can list a signal as supported and still never send a value.
+  return hasOtherReadings
+    ? `${NOT_REPORTED_TEXT} so far`
+    : "Appears after your next trip";
+};
+
 export const ConditionView = ({ car }) => {
   const [periodMs, setPeriodMs] = useState(PERIOD_OPTIONS[0].value);
   const conditionsQuery = useDataQuery(["conditions", car.id], ({ database }) =>
@@ -40,11 +48,7 @@ export const ConditionView = ({ car }) => {
         icon={CONDITION_KINDS[kind].icon}
         tone="secondary"
         title={CONDITION_KINDS[kind].title}
-        subtitle={
-          canReportKind(car, kind)
-            ? "Appears after your next trip"
-            : NOT_REPORTED_TEXT
-        }
+        subtitle={describeMissingKind(car, kind, conditions.length > 0)}
       />
     );
   };

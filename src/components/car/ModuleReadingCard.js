@@ -10,6 +10,9 @@ import { Card } from "../common/Card";
 import { formatModuleName, formatVoltage } from "./carText";
 import { LimitChart } from "./LimitChart";
 
+// The most module numbers that fit side by side on a 360 px screen.
+const MAX_FULLY_LABELLED_COUNT = 14;
+
 const describeResult = (reading, deviationsV) => {
   const { moduleType, weakModuleIndex, source } = reading;
   const index =
@@ -49,6 +52,9 @@ export const ModuleReadingCard = ({ reading }) => {
           y: deviationV,
           isPastLimit: index === weakModuleIndex,
         }))}
+        labelStrategy={
+          moduleVoltages.length > MAX_FULLY_LABELLED_COUNT ? "skip" : "show"
+        }
         limits={[{ y: -WEAK_THRESHOLDS_V[moduleType], label: "Weak" }]}
       />
       <AppText variant="secondary">{resultText}</AppText>

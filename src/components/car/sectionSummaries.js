@@ -61,11 +61,7 @@ export const summarizeScan = (snapshot) => {
   if (!snapshot) return buildSummary("Not scanned", "secondary");
   const outcome = getScanOutcome(snapshot);
   if (outcome === "clear") return buildSummary("No codes", "success");
-  if (outcome === "incomplete") {
-    return buildSummary("Incomplete", "warning", [
-      { title: "The last scan was incomplete", detail: "Scan the car again" },
-    ]);
-  }
+  if (outcome === "incomplete") return buildSummary("Incomplete", "secondary");
   if (outcome === "lampOn") {
     return buildSummary("Light is on", "error", [
       { title: "Check-engine light is on", detail: "No code could be read" },

@@ -9,7 +9,7 @@ import { ReminderNotice } from "./ReminderNotice";
 import { ServiceHistory } from "./ServiceHistory";
 
 export const MaintenanceView = ({ car }) => {
-  const planQuery = useMaintenancePlan(car.id);
+  const planQuery = useMaintenancePlan(car);
 
   const renderPlan = ({ odometer, schedules }) => {
     const parts = schedules.map(({ part }) => part);

@@ -3,8 +3,8 @@ import { EmptyState } from "../common/EmptyState";
 import { QueryView } from "../common/QueryView";
 import { PartDetails } from "./PartDetails";
 
-export const WearPartView = ({ carId, partId }) => (
-  <QueryView query={useMaintenancePlan(carId)}>
+export const WearPartView = ({ car, partId }) => (
+  <QueryView query={useMaintenancePlan(car)}>
     {({ schedules }) => {
       const schedule = schedules.find(({ part }) => part.id === partId);
       return schedule ? (

@@ -21,6 +21,12 @@ export const scanCar = async ({ database, drive, platform }, car) => {
     car,
     readDiagnostics,
   );
+  // An empty snapshot would displace the codes of the previous scan.
+  if (failedEcus.length > 0 && codes.length === 0 && milOn === null) {
+    throw new UserError(
+      "The car didn’t answer. Check that it shows READY, then scan again.",
+    );
+  }
   await insertDiagnosticSnapshot(database, {
     id: platform.createId(),
     carId: car.id,

@@ -34,7 +34,10 @@ export const describeDue = (schedule, formatter) => {
     limitTexts.push(`at ${formatWholeDistance(formatter, dueOdometerMi)}`);
   if (limitTexts.length > 0) return `Due ${limitTexts.join(" or ")}`;
   if (wearPct !== null) return describeWear(wearPct);
-  return schedule.lastService ? "No interval set" : "Last service not logged";
+  if (!schedule.lastService) return "Last service not logged";
+  return schedule.part.intervalMi === null
+    ? "No interval set"
+    : "Add the odometer to its last service";
 };
 
 /** Returns the text of a notification, which must stay true when it is delivered weeks later. */

@@ -1,4 +1,5 @@
 import {
+  deleteOdometerEntries,
   getLatestOdometerReading,
   saveOdometerReading,
 } from "../../database/odometerRepository";
@@ -13,13 +14,16 @@ export const recordOdometer = ({ database, platform }, reading) =>
     ...reading,
   });
 
-/** Stores the `odometerMi` that the driver reads from the dashboard now. */
-export const enterOdometer = (services, { carId, odometerMi }) =>
-  recordOdometer(services, {
-    carId,
-    at: services.platform.clock.getTimeMs(),
-    odometerMi,
-    source: "driver",
+/** Stores the `odometerMi` that the driver reads from the dashboard now. It corrects an earlier entry of the same day. */
+export const enterOdometer = ({ database, platform }, { carId, odometerMi }) =>
+  database.transact(async (transaction) => {
+    const at = platform.clock.getTimeMs();
+    const date = getClockDate(platform.clock, at);
+    await deleteOdometerEntries(transaction, { carId, date });
+    await recordOdometer(
+      { database: transaction, platform },
+      { carId, at, odometerMi, source: "driver" },
+    );
   });
 
 /**

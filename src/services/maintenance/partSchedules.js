@@ -7,7 +7,7 @@ import {
   countDaysBetween,
   getTodayDate,
 } from "../../utils/calendarDates";
-import { getDueStatus, isServiceDue } from "./dueStatus";
+import { getDueStatus, isServiceDue, REMINDER_LEAD_MI } from "./dueStatus";
 import { getOdometer } from "./odometer";
 import { BRAKE_PADS_KEY, estimatePadWear } from "./padWear";
 
@@ -30,13 +30,20 @@ const getDueOdometerMi = async (database, part, lastService) => {
 };
 
 /** Returns what recorded trips have left of the part's interval, for a service without an odometer value. */
-const getRemainingMiFromTrips = async (database, part, lastService) => {
+const getRemainingMiFromTrips = async (
+  database,
+  { car, part, lastService },
+) => {
+  if (part.dueOdometerOverrideMi !== null) return null;
   if (!lastService || part.intervalMi === null) return null;
   const { distanceMi } = await sumTripUsage(database, {
-    carId: part.carId,
+    carId: car.id,
     fromAt: lastService.at,
   });
-  return part.intervalMi - distanceMi;
+  const remainingMi = part.intervalMi - distanceMi;
+  // Driving before the car was paired is unrecorded, so the result is then only an upper bound.
+  const isUpperBound = lastService.at < car.createdAt;
+  return isUpperBound && remainingMi > REMINDER_LEAD_MI ? null : remainingMi;
 };
 
 /** Returns the largest used share, from 0 to 1, of the part's time, distance and pad life. */
@@ -57,7 +64,7 @@ const calculateUsedShare = (part, remaining, todayDate) => {
 
 const buildPartSchedule = async (
   database,
-  { part, lastService, odometer, todayDate },
+  { car, part, lastService, odometer, todayDate },
 ) => {
   const dueDate = getDueDate(part, lastService);
   const dueOdometerMi = await getDueOdometerMi(database, part, lastService);
@@ -66,7 +73,7 @@ const buildPartSchedule = async (
     remainingMi:
       odometer && dueOdometerMi !== null
         ? dueOdometerMi - odometer.odometerMi
-        : await getRemainingMiFromTrips(database, part, lastService),
+        : await getRemainingMiFromTrips(database, { car, part, lastService }),
     ...(part.templateKey === BRAKE_PADS_KEY
       ? await estimatePadWear(database, part, lastService)
       : NO_PAD_WEAR),
@@ -93,7 +100,8 @@ const compareByUrgency = (first, second) =>
  * remainingDays, remainingMi, wearPct, addedWearPct, usedShare, status }`,
  * with null for whatever is not known.
  */
-export const getMaintenancePlan = async ({ database, platform }, carId) => {
+export const getMaintenancePlan = async ({ database, platform }, car) => {
+  const carId = car.id;
   const todayDate = getTodayDate(platform.clock);
   const [parts, lastServices, odometer] = await Promise.all([
     listWearParts(database, carId),
@@ -103,6 +111,7 @@ export const getMaintenancePlan = async ({ database, platform }, carId) => {
   const schedules = await Promise.all(
     parts.map((part) =>
       buildPartSchedule(database, {
+        car,
         part,
         lastService:
           lastServices.find(({ partId }) => partId === part.id) ?? null,
@@ -119,7 +128,7 @@ export const listAllPartSchedules = async (services) => {
   const cars = await listCars(services.database);
   const schedulesByCar = await Promise.all(
     cars.map(async (car) => {
-      const { schedules } = await getMaintenancePlan(services, car.id);
+      const { schedules } = await getMaintenancePlan(services, car);
       return schedules.map((schedule) => ({ ...schedule, car }));
     }),
   );

@@ -1,3 +1,4 @@
+import { listOdometerReadings } from "../../../src/database/odometerRepository";
 import {
   enterOdometer,
   getOdometer,
@@ -8,6 +9,7 @@ import {
 } from "../../../src/services/maintenance/padWear";
 import { setPadWear } from "../../../src/services/maintenance/partEditing";
 import { getMaintenancePlan } from "../../../src/services/maintenance/partSchedules";
+import { buildCar } from "../../helpers/builders";
 import {
   CAR_ID,
   createServicesWithCar,
@@ -26,7 +28,7 @@ beforeEach(async () => {
 });
 
 const getSchedule = async (partId = OIL_PART_ID) => {
-  const { schedules } = await getMaintenancePlan(services, CAR_ID);
+  const { schedules } = await getMaintenancePlan(services, buildCar());
   return schedules.find(({ part }) => part.id === partId);
 };
 
@@ -86,6 +88,13 @@ describe("due status", () => {
     expect((await getSchedule()).remainingMi).toBe(9_700);
   });
 
+  test("has no remainingMi for a service without an odometer before the car was paired", async () => {
+    await logService(services, { date: "2025-06-01" });
+    await insertTripAt(services, "2026-11-01", { distanceMi: 300 });
+
+    expect((await getSchedule()).remainingMi).toBeNull();
+  });
+
   test("takes the odometer of the service day when the record has none", async () => {
     await setOdometer(50_000);
     await logService(services, { date: "2027-01-06" });
@@ -114,6 +123,18 @@ describe("odometer", () => {
     await insertTripAt(services, "2027-01-07", { distanceMi: 25 });
 
     expect(await getOdometerMi()).toBe(50_025);
+  });
+
+  test("replaces an entry of the same day", async () => {
+    await setOdometer(500_000);
+    await setOdometer(50_000);
+
+    expect(
+      await listOdometerReadings(services.database, {
+        carId: CAR_ID,
+        fromDate: "2027-01-01",
+      }),
+    ).toMatchObject([{ odometerMi: 50_000 }]);
   });
 
   test("adds a trip that had just begun at the entry", async () => {
