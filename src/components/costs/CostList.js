@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, ScrollView, StyleSheet } from "react-native";
 import { EXPENSE_CATEGORY_OPTIONS } from "../../constants/expenseCategories";
-import { CARD_GAP } from "../../constants/layout";
+import { CARD_GAP, GUTTER } from "../../constants/layout";
 import { useContentStyle } from "../../hooks/useContentStyle";
 import { useExpenses } from "../../hooks/useExpenses";
 import { ChoiceChips } from "../common/ChoiceChips";
@@ -55,12 +55,19 @@ export const CostList = ({ carId, overview, onOpenExpense }) => {
             actionLabel="Add"
             onAction={handleAddExpense}
           />
-          <ChoiceChips
-            label="Expense category"
-            options={FILTER_OPTIONS}
-            value={category}
-            onChange={setCategory}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.filter}
+            contentContainerStyle={styles.filterContent}
+          >
+            <ChoiceChips
+              label="Expense category"
+              options={FILTER_OPTIONS}
+              value={category}
+              onChange={setCategory}
+            />
+          </ScrollView>
         </>
       }
       ListEmptyComponent={
@@ -78,4 +85,6 @@ export const CostList = ({ carId, overview, onOpenExpense }) => {
 
 const styles = StyleSheet.create({
   header: { gap: CARD_GAP },
+  filter: { marginHorizontal: -GUTTER },
+  filterContent: { paddingHorizontal: GUTTER },
 });

@@ -7,19 +7,20 @@ import { ListRow } from "../common/ListRow";
 export const ExpenseRow = ({ expense, onPress }) => {
   const formatter = useFormatter();
   const { label, icon, tone } = EXPENSE_CATEGORIES[expense.category];
-  const details = [
-    formatCalendarDate(expense.date),
-    expense.note && label,
-    expense.coveredMonthCount &&
-      formatCount(expense.coveredMonthCount, "month"),
-  ];
+  const dateText = formatCalendarDate(expense.date);
+  const subtitleLines = [expense.note ? `${dateText} · ${label}` : dateText];
+  if (expense.coveredMonthCount) {
+    subtitleLines.push(
+      `Covers ${formatCount(expense.coveredMonthCount, "month")}`,
+    );
+  }
 
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={expense.note || label}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={subtitleLines.join("\n")}
       value={formatter.formatQuantity("moneyMinor", expense.amountMinor)}
       trailing={false}
       accessibilityHint="Edit or delete this expense"

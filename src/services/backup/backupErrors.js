@@ -9,6 +9,13 @@ const DISK_FULL_PATTERN =
 export const quoteName = (name) =>
   `“${String(name).slice(0, MAX_QUOTED_NAME_LENGTH)}”`;
 
+/** Returns the position of the backup parser's `entry`, such as record 3 in “trips”. */
+export const describeEntry = ({ tableName, key }) => {
+  if (tableName === undefined) return quoteName(key);
+  const record = Number.isInteger(key) ? `record ${key + 1}` : "a record";
+  return `${record} in ${quoteName(tableName)}`;
+};
+
 export const createForeignFileError = (reason) =>
   new UserError(
     `This file is not a Feathermile backup: ${reason}. Choose the file that Back up created.`,

@@ -5,7 +5,11 @@ import {
   TokenType,
 } from "@streamparser/json";
 import { UserError } from "../../utils/userError";
-import { createDamagedFileError, createForeignFileError } from "./backupErrors";
+import {
+  createDamagedFileError,
+  createForeignFileError,
+  describeEntry,
+} from "./backupErrors";
 import {
   HEADER_KEYS,
   MAX_NESTING_DEPTH,
@@ -26,16 +30,18 @@ const DEPTH_CHANGES = {
  * Returns a parser for one backup file. `write(bytes)` passes each complete
  * header property to `onEntry({ key, value })` and each table element to
  * `onEntry({ tableName, key, value })`, where `key` is its index. It retains
- * neither. `write` and `end` throw a UserError for input that they refuse.
+ * only the last. `write` and `end` throw a UserError for input that they refuse.
  */
 export const createBackupParser = (onEntry) => {
   const parser = new JSONParser({ paths: ENTRY_PATHS, keepStack: false });
   let depth = 0;
-  let hasEntry = false;
+  let lastEntry = null;
   let byteCountSinceEntry = 0;
 
   const createRefusalError = (reason) =>
-    hasEntry ? createDamagedFileError(reason) : createForeignFileError(reason);
+    lastEntry
+      ? createDamagedFileError(`after ${describeEntry(lastEntry)}, ${reason}`)
+      : createForeignFileError(reason);
 
   parser.onToken = ({ token }) => {
     depth += DEPTH_CHANGES[token] ?? 0;
@@ -47,9 +53,9 @@ export const createBackupParser = (onEntry) => {
   };
 
   parser.onValue = ({ key, value, stack }) => {
-    hasEntry = true;
+    lastEntry = { tableName: stack[TABLE_STACK_INDEX]?.key, key, value };
     byteCountSinceEntry = 0;
-    onEntry({ tableName: stack[TABLE_STACK_INDEX]?.key, key, value });
+    onEntry(lastEntry);
   };
 
   const convertParseError = (error) => {
@@ -60,7 +66,7 @@ export const createBackupParser = (onEntry) => {
     return createRefusalError(
       isSyntaxError
         ? "it is not valid JSON in UTF-8"
-        : "it was saved in an encoding other than UTF-8",
+        : "it has text in an encoding other than UTF-8",
     );
   };
 

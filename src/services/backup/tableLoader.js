@@ -4,7 +4,11 @@ import {
   SAMPLE_TABLE_NAME,
 } from "../../database/backup/sampleBlocks";
 import { insertTableRows } from "../../database/backup/tableRows";
-import { createDamagedFileError, quoteName } from "./backupErrors";
+import {
+  createDamagedFileError,
+  describeEntry,
+  quoteName,
+} from "./backupErrors";
 import { buildRowSchema } from "./rowSchema";
 
 const CONSTRAINT_MESSAGE_PATTERN = /(?:constraint failed|cannot store)(.*)/s;
@@ -24,6 +28,9 @@ const convertInsertError = (table, error) => {
   );
 };
 
+const createEntryError = (entry, problem) =>
+  createDamagedFileError(`${describeEntry(entry)} ${problem}`);
+
 const describeIssue = ({ path, keys }) => {
   if (keys) return `has an unknown field ${quoteName(keys[0])}`;
   return path.length > 0
@@ -39,13 +46,6 @@ const describeIssue = ({ path, keys }) => {
 export const createTableLoader = (transaction, table, { isDryRun }) => {
   const rowSchema = buildRowSchema(table);
   let rowCount = 0;
-
-  const createEntryError = ({ key }, problem) => {
-    const record = Number.isInteger(key) ? `record ${key + 1}` : "a record";
-    return createDamagedFileError(
-      `${record} in ${quoteName(table.name)} ${problem}`,
-    );
-  };
 
   const parseEntry = (entry) => {
     const { data: row, error } = rowSchema.safeParse(entry.value);

@@ -37,25 +37,40 @@ const projectFuel = (recentUsage, fuelPriceMilli) => {
   return { yearlyDistanceMi, mpg, fuelPriceMilli, amountMinor };
 };
 
-const isRenewal = (accrual, accruals) =>
-  accruals.some(
-    (earlier) =>
-      earlier.firstMonthIndex < accrual.firstMonthIndex &&
-      earlier.lastMonthIndex <= accrual.firstMonthIndex,
-  );
-
 /**
- * Returns the monthly mean of `premiums`, oldest first, over those of the last
- * 12 months that they cover. A premium that renews no earlier one counts from
- * the first covered month, so that a second annual tax is forecast in full.
+ * Moves the start of each of `accruals`, oldest first, that renews no earlier
+ * one back to the first covered month, by less than its own length. A second
+ * annual tax is then forecast in full from the day it is entered. An accrual
+ * can be renewed once, from its last month on.
  */
+const backdateAdditionalAccruals = (accruals) => {
+  let renewalCount = 0;
+  return accruals.map((accrual) => {
+    const renewableCount = accruals.filter(
+      ({ firstMonthIndex, lastMonthIndex }) =>
+        firstMonthIndex < accrual.firstMonthIndex &&
+        lastMonthIndex <= accrual.firstMonthIndex,
+    ).length;
+    if (renewalCount === renewableCount) {
+      const { firstMonthIndex, lastMonthIndex } = accrual;
+      const earliestMonthIndex =
+        firstMonthIndex - (lastMonthIndex - firstMonthIndex);
+      return {
+        ...accrual,
+        firstMonthIndex: Math.max(
+          earliestMonthIndex,
+          accruals[0].firstMonthIndex,
+        ),
+      };
+    }
+    renewalCount += 1;
+    return accrual;
+  });
+};
+
+/** Returns the monthly mean of `premiums` over those of the last 12 months that they cover. */
 const calculatePremiumMean = (premiums, todayDate) => {
-  const paidAccruals = premiums.map(buildAccrual);
-  const accruals = paidAccruals.map((accrual) =>
-    isRenewal(accrual, paidAccruals)
-      ? accrual
-      : { ...accrual, firstMonthIndex: paidAccruals[0].firstMonthIndex },
-  );
+  const accruals = backdateAdditionalAccruals(premiums.map(buildAccrual));
   const monthlyCostsMinor = Array.from({ length: MONTHS_PER_YEAR }, (_, age) =>
     sumAccruals(accruals, getMonthIndex(todayDate) - age),
   ).filter((costMinor) => costMinor > 0);

@@ -53,6 +53,15 @@ describe("premiums", () => {
       expectedMinor: 36000,
     },
     {
+      scenario: "an annual policy added to a renewed one",
+      expenses: [
+        buildPremium("2026-02-01", 60000, 6),
+        buildPremium("2026-08-01", 60000, 6),
+        buildPremium("2026-12-01", 24000, 12),
+      ],
+      expectedMinor: 144000,
+    },
+    {
       scenario: "two half-year premiums of different amounts",
       expenses: [
         buildPremium("2026-02-01", 60000, 6),
