@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-export const PERMISSION_NAMES = ["bluetooth", "location", "notifications"];
+const PERMISSION_NAMES = ["bluetooth", "location", "notifications"];
 
 /**
  * Returns permissions that all start at `initialStatus`. As on iOS, `request`

@@ -74,7 +74,7 @@ export const openSqlJsDatabase = async (bytes) => {
   };
 };
 
-/** Returns an `openDatabase(name)` whose databases keep their content between calls. */
+/** Returns an `openDatabase(name)` whose named databases keep their content between calls. */
 export const createSqlJsOpener = () => {
   const handlePromisesByName = new Map();
 
@@ -86,6 +86,7 @@ export const createSqlJsOpener = () => {
   };
 
   return (name) => {
+    if (name === ":memory:") return openSqlJsDatabase();
     const handlePromise = reopenDatabase(handlePromisesByName.get(name));
     handlePromisesByName.set(name, handlePromise);
     return handlePromise;
