@@ -5,6 +5,8 @@ export const FAULTS = {
   linkDrop: ({ simulator }) => simulator.dropConnection(),
   adapterReset: ({ simulator }, isActive) =>
     simulator.resetAdapter({ isSilent: isActive }),
+  delayedReplies: (environment, isActive) =>
+    environment.setRepliesDelayed(isActive),
   bluetoothOff: (environment, isActive) =>
     environment.setBluetoothOff(isActive),
   otherCar: (environment, isActive) =>

@@ -1,4 +1,3 @@
-import { sum } from "simple-statistics";
 import { listSamples } from "../../src/database/sampleRepository";
 import { AdapterError } from "../../src/utils/adapterError";
 import { FAULTS } from "./faultActions";
@@ -105,24 +104,13 @@ const playScenario = async (environment, scenario) => {
   return violations;
 };
 
-const checkSavedData = async (
-  environment,
-  { scenario, carIds, getTrueState },
-) => {
+const checkSavedData = async (environment, { carIds, getTrueState }) => {
   const { observer } = environment;
   const { database } = environment.getServices();
   const savedTrips = await database.all("SELECT * FROM trips");
   const violations = savedTrips
     .filter(({ state }) => state === "recording")
     .map(({ startAt }) => `leftRecording: the trip with startAt ${startAt}`);
-  const decelerationCount = sum(
-    savedTrips.map((trip) => trip.decelerationBrakeCount),
-  );
-  if (decelerationCount > scenario.drive.hardStopCount) {
-    violations.push(
-      `falseHardBrake: ${decelerationCount} of ${scenario.drive.hardStopCount} hard stops`,
-    );
-  }
   for (const observedTrip of observer.trips) {
     const savedTrip =
       savedTrips.find(({ startAt }) => startAt === observedTrip.startAt) ??
@@ -160,7 +148,6 @@ export const runFaultDrive = async (scenario) => {
         checkReadingValues(reading, getTrueState),
       ),
       ...(await checkSavedData(environment, {
-        scenario,
         carIds,
         getTrueState,
       })),

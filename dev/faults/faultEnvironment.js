@@ -5,7 +5,12 @@ import { createAdapterSimulator } from "../simulator/adapterSimulator";
 import { GENERATED_VEHICLES } from "../simulator/generatedVehicles";
 import { createSeededRandom } from "../simulator/seededRandom";
 import { launchAppProcess } from "./appProcess";
+import { createDelayingLink } from "./delayingLink";
 import { createDriveObserver } from "./driveObserver";
+
+const REPLY_DELAY_RATE = 0.1;
+// Just within the app's timeout. The simulator's "late" replies exceed it.
+const MAX_REPLY_DELAY_MS = 1900;
 
 // Constant values by which a stored sample tells the two vehicles apart.
 export const VEHICLE_FINGERPRINTS = [
@@ -27,9 +32,17 @@ export const createFaultEnvironment = async (scenario) => {
   let bleManager = null;
   let bluetoothState = "PoweredOn";
   let writeFailureRate = 0;
+  let replyDelayRate = 0;
+
+  const getDelayMs = () =>
+    random.getFraction() < replyDelayRate
+      ? random.getInteger(0, MAX_REPLY_DELAY_MS)
+      : 0;
 
   const createAdapterLink = (appClock) => {
-    const peripheralLink = observer.observeLink(simulator.adapterLink);
+    const peripheralLink = observer.observeLink(
+      createDelayingLink(simulator.adapterLink, { clock, getDelayMs }),
+    );
     const { adapterLink, manager } = createSimulatedBleLink({
       clock,
       appClock,
@@ -97,6 +110,9 @@ export const createFaultEnvironment = async (scenario) => {
     setLocationRevoked: (isRevoked) => {
       permissions.setStatus("location", isRevoked ? "denied" : "granted");
       observer.setCondition("locationRevoked", isRevoked);
+    },
+    setRepliesDelayed: (isDelayed) => {
+      replyDelayRate = isDelayed ? REPLY_DELAY_RATE : 0;
     },
     setDiskFailing: (isFailing) => {
       writeFailureRate = isFailing ? scenario.writeFailureRate : 0;

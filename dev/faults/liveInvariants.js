@@ -1,11 +1,11 @@
 import { VEHICLE_FINGERPRINTS } from "./faultEnvironment";
 
-// How long a condition lasts before the app can know it. Speed expires after
-// 3 s and is checked each second; a revoked permission raises no event.
+// How long a condition lasts before the app can know it. Silence is a gap
+// above 5 s and is checked each second; a revoked permission raises no event.
 const DETECTION_MS_BY_CONDITION = {
   linkLost: 0,
   writeFailed: 0,
-  noReading: 4000,
+  noReading: 6001,
   locationRevoked: 4000,
 };
 

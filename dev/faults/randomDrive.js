@@ -3,7 +3,7 @@ import { createDrive } from "../simulator/drives";
 
 // In km/h a second: 0.14 g, 0.2 g and 0.45 g.
 const ACCELERATION_KMH = 5;
-const GENTLE_BRAKING_KMH = 7;
+export const GENTLE_BRAKING_KMH = 7;
 const HARD_BRAKING_KMH = 16;
 const HARD_STOP_PROBABILITY = 0.3;
 const LAT_PER_KMH_SECOND = 1 / 3600 / 111;
@@ -40,13 +40,11 @@ const buildSignals = (speedKmh) => {
   };
 };
 
-/** Returns a stop-and-go drive of `durationMs` or more, with its `hardStopCount`. */
+/** Returns a stop-and-go drive of `durationMs` or more. */
 export const createRandomDrive = (random, durationMs) => {
   const speedsKmh = [];
-  let hardStopCount = 0;
   while ((speedsKmh.length - 1) * MS_PER_SECOND < durationMs) {
     const isHardStop = random.getFraction() < HARD_STOP_PROBABILITY;
-    hardStopCount += isHardStop ? 1 : 0;
     speedsKmh.push(
       ...buildCycleSpeeds(
         random,
@@ -64,5 +62,5 @@ export const createRandomDrive = (random, durationMs) => {
       ...buildSignals(speedKmh),
     };
   });
-  return { ...createDrive(rows), hardStopCount };
+  return createDrive(rows);
 };

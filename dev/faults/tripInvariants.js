@@ -2,11 +2,14 @@ import {
   KM_PER_MILE,
   LITERS_PER_GALLON,
   MS_PER_HOUR,
+  MS_PER_SECOND,
 } from "../../src/utils/units";
 import { VEHICLE_FINGERPRINTS } from "./faultEnvironment";
+import { GENTLE_BRAKING_KMH } from "./randomDrive";
 
 const MAX_DATA_INTERVAL_MS = 5000;
 const MAX_KILL_LOSS_MS = 5000;
+const HARD_STOP_AGES_MS = [0, 1000, 2000, 3000, 4000];
 const INTEGRATION_STEP_MS = 100;
 // Holding a value until the next reading errs both ways. This allows for 2% of
 // a trip, plus one 5 s hold while the car brakes hard.
@@ -93,6 +96,29 @@ const checkCounts = ({ observedTrip, savedTrip }, { allTruth, savedTruth }) => {
   ];
 };
 
+/** Each stored 0.3 g event needs a hard stop in the seconds before it. */
+const checkHardBrakes = ({ observedTrip, samples }, getTrueState) => {
+  const { readings, startAppMs } = observedTrip;
+  const getSpeedLossKmh = (atMs) =>
+    getTrueState(atMs - MS_PER_SECOND).speedKmh - getTrueState(atMs).speedKmh;
+  return samples
+    .filter(({ hardBrakeEvent }) =>
+      ["deceleration", "escalation"].includes(hardBrakeEvent),
+    )
+    .map(
+      ({ t }) =>
+        readings.findLast(
+          ({ monotonicMs }) => monotonicMs <= startAppMs + t + 1,
+        ).atMs,
+    )
+    .filter((atMs) =>
+      HARD_STOP_AGES_MS.every(
+        (ageMs) => getSpeedLossKmh(atMs - ageMs) < GENTLE_BRAKING_KMH + 1,
+      ),
+    )
+    .map((atMs) => `falseHardBrake: at ${atMs} ms`);
+};
+
 /** Returns the readings that must have been saved: all but the last 5 s before a kill. */
 const listSavedReadings = ({ readings, wasKilled, hadWriteFailed }) => {
   if (!wasKilled) return readings;
@@ -126,6 +152,7 @@ export const checkTrip = (record, getTrueState) => {
   const minDurationMs = Math.floor(lastSavedMs - observedTrip.startAppMs);
   return [
     ...checkCar(record),
+    ...checkHardBrakes(record, getTrueState),
     ...checkTotals(record, truths),
     ...checkCounts(record, truths),
     ...checkRange(

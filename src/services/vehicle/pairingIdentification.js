@@ -25,6 +25,20 @@ const readConfirmedVin = async (session) => {
   return null;
 };
 
+const findVinRefusal = (vin) => {
+  const reason = vin === null ? null : getVinRefusalReason(vin);
+  return reason === null ? null : { outcome: "unsupported", reason };
+};
+
+const describeHybrid = async (database, vin, capabilities) => {
+  const { make, model, year } = decodeVin(vin);
+  const vehicle = { vin, make, model, year, capabilities };
+  const car = vin === null ? null : await findCarByVin(database, vin);
+  if (car !== null) return { ...vehicle, outcome: "knownCar", car };
+  const isModelKnown = model !== null && year !== null;
+  return { ...vehicle, outcome: isModelKnown ? "newCar" : "unknownModel" };
+};
+
 /**
  * Resolves to the identification of the car on `session`, and saves nothing.
  * Its `outcome` is one of:
@@ -36,18 +50,15 @@ const readConfirmedVin = async (session) => {
  */
 export const identifyNewConnection = async (database, session) => {
   if (!(await isIgnitionOn(session))) return { outcome: "ignitionOff" };
-  const vin = await readConfirmedVin(session);
-  const vinReason = vin === null ? null : getVinRefusalReason(vin);
-  if (vinReason !== null) return { outcome: "unsupported", reason: vinReason };
+  // Refusing by VIN first spares another make the probe's Toyota requests.
+  const earlyVin = await readConfirmedVin(session);
+  const earlyRefusal = findVinRefusal(earlyVin);
+  if (earlyRefusal !== null) return earlyRefusal;
 
   const { status, reason, capabilities } = await probeVehicle(session);
-  if (status === "ignitionOff") return { outcome: status };
-  if (status === "unsupported") return { outcome: status, reason };
+  if (status !== "supported") return { outcome: status, reason };
 
-  const { make, model, year } = decodeVin(vin);
-  const vehicle = { vin, make, model, year, capabilities };
-  const car = vin === null ? null : await findCarByVin(database, vin);
-  if (car !== null) return { ...vehicle, outcome: "knownCar", car };
-  const isModelKnown = model !== null && year !== null;
-  return { ...vehicle, outcome: isModelKnown ? "newCar" : "unknownModel" };
+  // A car that has just been switched on may give its VIN only by now.
+  const vin = earlyVin ?? (await readConfirmedVin(session));
+  return findVinRefusal(vin) ?? describeHybrid(database, vin, capabilities);
 };

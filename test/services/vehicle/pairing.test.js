@@ -70,6 +70,17 @@ test.each([
   });
 });
 
+test("uses a VIN that the car gives only after the probe has begun", async () => {
+  const vehicle = { ...noVin };
+  const { clock, identifyVehicle } = await createDriveHarness({ vehicle });
+  clock.startTimeout(() => (vehicle.vin = gen3.vin), 10_000);
+
+  expect(await identifyVehicle()).toMatchObject({
+    outcome: "newCar",
+    vin: gen3.vin,
+  });
+});
+
 test("selects the saved car of a known VIN", async () => {
   const { car, preferences, identifyVehicle } = await createRecordingHarness();
   await preferences.update({ selectedCarId: null, adapter: null });

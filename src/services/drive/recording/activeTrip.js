@@ -6,7 +6,8 @@ import {
 } from "../../trips/tripTotals";
 import { createGlideCue } from "../cues/glideCue";
 import { createHardBrakeDetector } from "../cues/hardBrakeDetector";
-import { SPEED_EXPIRY_MS, UNKNOWN_SIGNALS } from "./sampleAssembler";
+import { UNKNOWN_SIGNALS } from "./sampleAssembler";
+import { createSpeedFreshnessCheck } from "./speedFreshness";
 import { createStopSummaryTracker } from "./stopSummary";
 
 // The interval above which the totals count a gap.
@@ -22,6 +23,7 @@ export const createActiveTrip = ({ profile, startMs }) => {
   const hardBrakeDetector = createHardBrakeDetector(profile);
   const glideCue = createGlideCue(profile);
   const updateStopSummary = createStopSummaryTracker();
+  const checkSpeedFreshness = createSpeedFreshnessCheck();
   let totals = createTripTotals();
   let cue = null;
   let stopSummary = null;
@@ -51,11 +53,11 @@ export const createActiveTrip = ({ profile, startMs }) => {
     return hardBrakeEvent ? { ...sample, hardBrakeEvent } : sample;
   };
 
-  const trackStops = ({ t, speedKmh }, motion) => {
+  const trackStops = ({ t, speedKmh, isGap }, motion) => {
     if (motion === "moving") idleStartT = null;
     if (speedKmh === 0) idleStartT ??= t;
     stopSummary = updateStopSummary(
-      { t, speedKmh, motion },
+      { t, speedKmh, isGap, motion },
       getLiveTotals(totals),
     );
   };
@@ -64,12 +66,12 @@ export const createActiveTrip = ({ profile, startMs }) => {
   const update = (snapshot, reading) => {
     const t = getT(snapshot.nowMs);
     const hasCarData = reading?.status === "ok";
-    const isSpeedFresh = hasCarData && Number.isFinite(reading.values.speedKmh);
+    const isSpeedFresh = reading !== null && checkSpeedFreshness(reading);
     if (hasCarData) {
       isLinkLost = false;
       lastDataT = t;
     }
-    if (isSpeedFresh) lastSpeedT = t;
+    if (Number.isFinite(reading?.values.speedKmh)) lastSpeedT = t;
     const isGap = isLinkLost || t - lastDataT > GAP_TIMEOUT_MS;
     const sample = evaluateCues(buildSample(snapshot, { isGap, isSpeedFresh }));
     // Silence on a working link may be ignition-off, which is no gap. The
@@ -108,7 +110,7 @@ export const createActiveTrip = ({ profile, startMs }) => {
     getTimeoutReason,
     getLiveState,
     lacksCarData: (nowMs) =>
-      isLinkLost || getT(nowMs) - lastSpeedT >= SPEED_EXPIRY_MS,
+      isLinkLost || getT(nowMs) - lastSpeedT > GAP_TIMEOUT_MS,
     /** Without this call, the trip ends at its last car data. */
     setEndTime: (endMs) => {
       endT = getT(endMs);

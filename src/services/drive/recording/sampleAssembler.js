@@ -1,10 +1,8 @@
 import { createPedalCalibration } from "./pedalCalibration";
 
-export const SPEED_EXPIRY_MS = 3000;
-
 // How long a value holds without a new reading: a few of its poll intervals.
 const EXPIRY_MS_BY_SIGNAL = {
-  speedKmh: SPEED_EXPIRY_MS,
+  speedKmh: 3000,
   rpm: 3000,
   fuelRateLph: 3000,
   pedalPct: 3000,
