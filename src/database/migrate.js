@@ -26,8 +26,8 @@ const MIGRATIONS = [
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-/** Applies the pending migrations and commits `PRAGMA user_version` with them. */
-export const migrateDatabase = (database) =>
+/** Applies the migrations up to `targetVersion` and commits `PRAGMA user_version` with them. */
+export const migrateDatabase = (database, targetVersion = SCHEMA_VERSION) =>
   database.transact(async (transaction) => {
     const { user_version: storedVersion } = await transaction.get(
       "PRAGMA user_version",
@@ -37,7 +37,7 @@ export const migrateDatabase = (database) =>
         "Your data was saved by a newer version of Feathermile. Update the app to open it.",
       );
     }
-    for (let version = storedVersion; version < SCHEMA_VERSION; version += 1) {
+    for (let version = storedVersion; version < targetVersion; version += 1) {
       await transaction.exec(MIGRATIONS[version]);
       await transaction.exec(`PRAGMA user_version = ${version + 1}`);
     }

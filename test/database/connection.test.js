@@ -1,6 +1,7 @@
 import { createFakePlatform } from "../../dev/fakes/fakePlatform";
 import { getCar, insertCar, listCars } from "../../src/database/carRepository";
 import { openAppDatabase } from "../../src/database/connection";
+import { migrateDatabase } from "../../src/database/migrate";
 import { buildCar } from "../helpers/builders";
 import { createTestDatabase } from "../helpers/testDatabase";
 
@@ -54,6 +55,17 @@ test("opening copies the schema version to key-value storage", async () => {
   await openAppDatabase(platform);
 
   expect(await platform.keyValueStorage.getItem("schemaVersion")).toBe("1");
+});
+
+test("migrateDatabase stops at targetVersion", async () => {
+  const database = await createTestDatabase();
+  await database.exec("PRAGMA user_version = 0");
+
+  await migrateDatabase(database, 0);
+
+  expect(await database.get("PRAGMA user_version")).toEqual({
+    user_version: 0,
+  });
 });
 
 test("a database with a newer schema version is refused", async () => {
