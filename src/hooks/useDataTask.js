@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useServices } from "../contexts/ServicesContext";
+import { createKeepAwakeLock } from "../services/drive/keepAwakeLock";
 
 /**
  * Returns a mutation of the long `runTask(services, { ...variables, onProgress })`
@@ -13,16 +14,16 @@ export const useDataTask = (runTask) => {
 
   const mutation = useMutation({
     mutationFn: async (variables) => {
-      const { keepAwake } = services.platform;
+      const setKeepAwake = createKeepAwakeLock(services.platform.keepAwake);
       setPercent(0);
-      keepAwake.activate();
+      setKeepAwake(true);
       try {
         return await runTask(services, {
           ...variables,
           onProgress: (progress) => setPercent(Math.floor(progress * 100)),
         });
       } finally {
-        keepAwake.deactivate();
+        setKeepAwake(false);
       }
     },
   });

@@ -1,10 +1,10 @@
+import { VIN_FORMAT } from "../vehicle/vinDecoder";
 import { BROADCAST_HEADER, ENGINE_HEADER } from "./ecuAddresses";
 import { parseHexBytes } from "./hexBytes";
 import { VIN_PAYLOAD_PREFIX, VIN_REQUEST } from "./vinMasking";
 
 // An ECU may announce "response pending" and take 5 s more.
 const VIN_TIMEOUT_MS = 7000;
-const VIN_PATTERN = /^[A-HJ-NPR-Z0-9]{17}$/;
 const PADDING_BYTES = [0x00, 0x20, 0xff];
 
 // The first read after ignition-on often fails. The physical header serves
@@ -28,7 +28,7 @@ export const extractVin = (messages) =>
   Object.keys(messages)
     .sort()
     .map((canId) => decodeVinPayload(messages[canId]))
-    .find((vin) => VIN_PATTERN.test(vin)) ?? null;
+    .find((vin) => VIN_FORMAT.test(vin)) ?? null;
 
 /** Resolves to the car's 17-character VIN, or to null when it gives none. */
 export const readVin = async (session) => {
