@@ -74,7 +74,9 @@ export const createSimulatedAdapterLink = ({ clock, device }) => {
           attachDevice(listeners);
           settleAttempt();
         } else if (clock.getMonotonicMs() >= deadlineMs) {
-          settleAttempt("deviceNotFound");
+          settleAttempt(
+            deviceId === device.id ? "connectionFailed" : "deviceNotFound",
+          );
         }
       });
       abortConnect = () => settleAttempt("disconnected");

@@ -73,8 +73,8 @@ test("a reset announces itself and restores the factory settings", async () => {
 });
 
 test.each([
-  ["setPlugged", "disconnected", "deviceNotFound"],
-  ["setInRange", "disconnected", "deviceNotFound"],
+  ["setPlugged", "disconnected", "connectionFailed"],
+  ["setInRange", "disconnected", "connectionFailed"],
   ["setBluetoothEnabled", "bluetoothOff", "bluetoothOff"],
 ])(
   "%s(false) reports %s, and connect then fails with %s",
