@@ -83,9 +83,14 @@ const measureTransition = (previousSample, sample, profile) => {
   if (previousSample === null) return [{ gapCount: sample.isGap ? 1 : 0 }];
   if (previousSample.isGap) return [];
   const intervalMs = sample.t - previousSample.t;
-  return sample.isGap || intervalMs > MAX_SAMPLE_INTERVAL_MS
-    ? [{ gapCount: 1 }]
-    : measureInterval(previousSample, intervalMs, profile);
+  if (sample.isGap || intervalMs > MAX_SAMPLE_INTERVAL_MS) {
+    return [{ gapCount: 1 }];
+  }
+  // The trapezoidal rule: a value changed at an unknown time within the interval.
+  return [
+    ...measureInterval(previousSample, intervalMs / 2, profile),
+    ...measureInterval(sample, intervalMs / 2, profile),
+  ];
 };
 
 const INCREMENTS_BY_HARD_BRAKE_EVENT = {
@@ -108,11 +113,11 @@ export const createTripTotals = () => ({
   speedHistory: [],
 });
 
-/**
- * Returns new totals that include `sample`, in constant time and size. Each
- * sample's values hold until the next sample. `totals` is not modified.
- */
+/** Returns totals that include `sample`, in constant time and size. `totals` is not modified. */
 export const addSampleToTotals = (totals, sample, profile) => {
+  // A reading of other signals repeats the last speed and fuel rate at a later time.
+  if (sample.speedKmh !== null && !sample.isSpeedFresh) return totals;
+
   const incrementList = measureTransition(
     totals.previousSample,
     sample,

@@ -53,6 +53,12 @@ describe("glideShare", () => {
     expect(trip.glideShare).toBeCloseTo(0.5);
   });
 
+  test("is rated when coolantC is unknown", () => {
+    const phases = halfGliding.map((phase) => ({ ...phase, coolantC: null }));
+
+    expect(summarizeTrace(phases).glideShare).toBeCloseTo(0.5);
+  });
+
   test("excludes highway distance even where the engine could stop", () => {
     const trip = summarizeTrace(
       [...halfGliding, { ...ONE_MILE, speedKmh: 100 }],
