@@ -119,6 +119,14 @@ describe("Run module check", () => {
   });
 });
 
+test("a pack code from the latest scan becomes the verdict", async () => {
+  const { platform } = await openWhileConnected(GENERATED_VEHICLES.weakBlock);
+
+  await advanceTime(platform, 15_000);
+
+  expect(await screen.findByText("Trouble code P0A80")).toBeVisible();
+});
+
 test("the resistance chart shows one temperature band at a time", async () => {
   await renderApp({
     seed: async (services) => {

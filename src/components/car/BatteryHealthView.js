@@ -36,7 +36,10 @@ export const BatteryHealthView = ({ car }) => {
         {resistance ? (
           <>
             <SectionHeader title="Resistance" />
-            <ResistanceCard carId={car.id} resistance={resistance} />
+            <ResistanceCard
+              carId={car.id}
+              initialBandC={resistance.temperatureBandC}
+            />
           </>
         ) : null}
         <SectionHeader title="Module check" />

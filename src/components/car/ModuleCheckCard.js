@@ -26,8 +26,8 @@ export const ModuleCheckCard = ({ car }) => {
     <Card>
       <AppText variant="secondary">
         Every trip compares the battery’s modules with each other. You can also
-        check them while parked, in about half a minute. It works best with the
-        A/C on.
+        check them while parked, in under a minute. It works best with the A/C
+        on.
       </AppText>
       <CarActionButton
         icon="battery-sync-outline"

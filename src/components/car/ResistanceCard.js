@@ -27,11 +27,9 @@ const formatChange = (comparison) => {
 };
 
 /** The resistance trend, one battery temperature band at a time. */
-export const ResistanceCard = ({ carId, resistance }) => {
+export const ResistanceCard = ({ carId, initialBandC }) => {
   const formatter = useFormatter();
-  const [temperatureBandC, setTemperatureBandC] = useState(
-    resistance.temperatureBandC,
-  );
+  const [temperatureBandC, setTemperatureBandC] = useState(initialBandC);
   const historyQuery = useDataQuery(
     ["resistanceHistory", carId, temperatureBandC],
     ({ database }) =>
@@ -55,15 +53,6 @@ export const ResistanceCard = ({ carId, resistance }) => {
     const bandText = formatBand(formatter, temperatureBandC);
     return (
       <Card>
-        <MetricGrid
-          metrics={[
-            {
-              label: "Latest trip",
-              value: formatResistance(resistance.latestReading.resistanceMOhm),
-            },
-            { label: "Since first trips", value: formatChange(comparison) },
-          ]}
-        />
         <Row gap={0}>
           {renderBandButton(
             bands[index - 1],
@@ -95,6 +84,15 @@ export const ResistanceCard = ({ carId, resistance }) => {
           limits={
             comparison ? [{ y: comparison.limitMOhm, label: "Aging" }] : []
           }
+        />
+        <MetricGrid
+          metrics={[
+            {
+              label: "Most recent",
+              value: formatResistance(points.at(-1).value),
+            },
+            { label: "Since first trips", value: formatChange(comparison) },
+          ]}
         />
         <AppText variant="secondary">
           Resistance rises as a battery ages, but also when it is cold. That is

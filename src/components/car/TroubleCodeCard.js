@@ -10,17 +10,16 @@ const STATUS_TEXTS = {
   permanent: "Permanent: stays until the car sees the fault fixed.",
 };
 
-export const TroubleCodeCard = ({ code, ecus, statuses }) => {
+export const TroubleCodeCard = ({ code, ecus, statuses, isConfirmed }) => {
   const { description, advice } = describeTroubleCode(code);
-  const isPendingOnly = statuses.every((status) => status === "pending");
   // A confirmed fault that is still present is reported as pending too.
-  const shownStatuses = isPendingOnly
-    ? statuses
-    : statuses.filter((status) => status !== "pending");
+  const shownStatuses = isConfirmed
+    ? statuses.filter((status) => status !== "pending")
+    : statuses;
   return (
     <ListRow
-      icon={isPendingOnly ? "clock-alert-outline" : "alert-circle-outline"}
-      tone={isPendingOnly ? "warning" : "error"}
+      icon={isConfirmed ? "alert-circle-outline" : "clock-alert-outline"}
+      tone={isConfirmed ? "error" : "warning"}
       title={description}
       subtitle={`${code} · ${formatEcuNames(ecus)}`}
     >

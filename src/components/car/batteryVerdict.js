@@ -1,4 +1,5 @@
 import { canReportSignal } from "../../services/health/carAccess";
+import { describeTroubleCode } from "../../services/health/troubleCodes/troubleCodeLookup";
 import { formatCount, formatShare } from "../../utils/numberFormat";
 import { formatModuleName, NOT_REPORTED_TEXT } from "./carText";
 
@@ -11,10 +12,22 @@ const describeWeakFinding = ({ reading, flagCount }) => ({
     "Have a hybrid workshop test the battery soon, and ask whether it is under warranty. Until then, accelerate gently: the car could lose power.",
 });
 
+const describePackCode = (code) => {
+  const { description, advice } = describeTroubleCode(code);
+  return {
+    icon: "battery-alert-variant-outline",
+    tone: "error",
+    title: `Trouble code ${code}`,
+    message: `${description}.`,
+    advice,
+  };
+};
+
 /** Returns the `icon`, `tone`, `title`, `message` and optional `advice` for the battery's `health`. */
 export const getBatteryVerdict = (health, car) => {
-  const { weakFinding, resistance, drivingReading } = health;
+  const { weakFinding, packCode, resistance, drivingReading } = health;
   if (weakFinding) return describeWeakFinding(weakFinding);
+  if (packCode) return describePackCode(packCode);
   if (resistance?.comparison?.isRising) {
     return {
       icon: "trending-up",
@@ -49,7 +62,7 @@ export const getBatteryVerdict = (health, car) => {
     tone: "primary",
     title: drivingReading
       ? `No weak ${drivingReading.moduleType} so far`
-      : "Getting to know it",
+      : "Too early to tell",
     message:
       "Every trip measures the battery. Aging shows after about a month of trips at a similar temperature.",
   };

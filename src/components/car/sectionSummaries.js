@@ -24,7 +24,8 @@ const buildSummary = (value, tone, alerts = []) => ({
   alerts: alerts.map((alert) => ({ tone, ...alert })),
 });
 
-export const summarizeBattery = ({ weakFinding, resistance }, car) => {
+export const summarizeBattery = (health, car) => {
+  const { weakFinding, packCode, resistance } = health;
   if (weakFinding) {
     const { moduleType, weakModuleIndex } = weakFinding.reading;
     const moduleName = formatModuleName(moduleType, weakModuleIndex);
@@ -35,6 +36,8 @@ export const summarizeBattery = ({ weakFinding, resistance }, car) => {
       },
     ]);
   }
+  // The alert for the code comes from summarizeScan.
+  if (packCode) return buildSummary(`Code ${packCode}`, "error");
   if (!resistance) {
     const isReported = canReportSignal(car, "battVoltageV");
     return buildSummary(
@@ -67,18 +70,13 @@ export const summarizeScan = (snapshot) => {
       { title: "Check-engine light is on", detail: "No code could be read" },
     ]);
   }
-  const codes = listDistinctCodes(snapshot).map(({ code }) => code);
-  const isConfirmed = snapshot.codes.some(({ status }) => status !== "pending");
-  return buildSummary(
-    formatCount(codes.length, "code"),
-    isConfirmed ? "error" : "warning",
-    [
-      {
-        title: formatCount(codes.length, "trouble code"),
-        detail: codes.join(", "),
-      },
-    ],
-  );
+  const entries = listDistinctCodes(snapshot);
+  const alert = {
+    title: formatCount(entries.length, "trouble code"),
+    detail: entries.map(({ code }) => code).join(", "),
+  };
+  const tone = entries[0].isConfirmed ? "error" : "warning";
+  return buildSummary(formatCount(entries.length, "code"), tone, [alert]);
 };
 
 export const summarizeConditions = (conditions, formatter) => {

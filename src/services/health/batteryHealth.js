@@ -7,8 +7,10 @@ import {
   listWeakModuleReadings,
 } from "../../database/batteryReadingRepository";
 import { MS_PER_DAY } from "../../utils/units";
+import { getLatestSnapshot } from "./diagnostics";
 import { COMPARED_READING_COUNT, compareResistances } from "./resistanceTrend";
 import { buildTrendPoints } from "./trendPoints";
+import { PACK_CODE_GROUP } from "./troubleCodes/hybridCodeGroups";
 
 // The most common band among this many trips stands for the current season.
 const RECENT_READING_COUNT = 20;
@@ -54,9 +56,18 @@ const getWeakFinding = async (database, { carId, lastCheckAt }) => {
   return { reading: matches[0], flagCount: matches.length };
 };
 
+/** Returns a code of the latest scan that concerns the pack, or null. */
+const findPackCode = async (database, carId) => {
+  const snapshot = await getLatestSnapshot(database, carId);
+  const entry = snapshot?.codes.find(
+    ({ code }) => code in PACK_CODE_GROUP.descriptions,
+  );
+  return entry?.code ?? null;
+};
+
 /**
- * Returns the car's `resistance` summary, its `weakFinding`, and its latest
- * module voltages as `drivingReading` and `stoppedReading`. Each may be null.
+ * Returns the car's `resistance` summary, `weakFinding` and `packCode`, and its
+ * latest module voltages as `drivingReading` and `stoppedReading`. Each may be null.
  */
 export const getBatteryHealth = async (database, carId) => {
   const [resistance, drivingReading, stoppedReading] = await Promise.all([
@@ -67,7 +78,8 @@ export const getBatteryHealth = async (database, carId) => {
   // A stopped check misses most weak modules, so it never ages out a finding from a drive.
   const lastCheckAt = (drivingReading ?? stoppedReading)?.at ?? 0;
   const weakFinding = await getWeakFinding(database, { carId, lastCheckAt });
-  return { resistance, weakFinding, drivingReading, stoppedReading };
+  const packCode = await findPackCode(database, carId);
+  return { resistance, weakFinding, packCode, drivingReading, stoppedReading };
 };
 
 /** Returns the chart `points` and the `comparison` of one temperature band, and all `bands` that have readings. */

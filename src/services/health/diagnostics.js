@@ -44,16 +44,21 @@ export const getLatestSnapshot = async (database, carId) =>
 export const isScanStale = (snapshot, nowMs) =>
   snapshot === null || nowMs - snapshot.at > MAX_SCAN_AGE_MS;
 
-/** Returns one `{ code, ecus, statuses }` for each distinct code of `snapshot`. */
+/** Returns one `{ code, ecus, statuses, isConfirmed }` for each distinct code of `snapshot`, confirmed codes first. */
 export const listDistinctCodes = ({ codes }) =>
-  [...new Set(codes.map(({ code }) => code))].map((code) => {
-    const entries = codes.filter((entry) => entry.code === code);
-    return {
-      code,
-      ecus: [...new Set(entries.map(({ ecu }) => ecu))],
-      statuses: [...new Set(entries.map(({ status }) => status))],
-    };
-  });
+  [...new Set(codes.map(({ code }) => code))]
+    .map((code) => {
+      const entries = codes.filter((entry) => entry.code === code);
+      return {
+        code,
+        ecus: [...new Set(entries.map(({ ecu }) => ecu))],
+        statuses: [...new Set(entries.map(({ status }) => status))],
+        isConfirmed: entries.some(({ status }) => status !== "pending"),
+      };
+    })
+    .sort(
+      (first, second) => Number(second.isConfirmed) - Number(first.isConfirmed),
+    );
 
 /** Returns "codes", "lampOn", "incomplete" or "clear". A scan that an ECU did not answer is never clear. */
 export const getScanOutcome = ({ codes, milOn, failedEcus }) => {

@@ -8,7 +8,7 @@ const MAX_POINT_COUNT = 24;
  * points. `aggregateValues` combines the values in each equal span of time.
  */
 export const buildTrendPoints = (readings, aggregateValues) => {
-  if (readings.length <= MAX_POINT_COUNT) return readings;
+  if (readings.length === 0) return [];
   const startAt = readings[0].at;
   const bucketSpanMs = (readings.at(-1).at + 1 - startAt) / MAX_POINT_COUNT;
   const buckets = Array.from({ length: MAX_POINT_COUNT }, () => []);

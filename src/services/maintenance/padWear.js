@@ -1,8 +1,12 @@
 import { sumTripUsage } from "../../database/tripUsageRepository";
 
 export const BRAKE_PADS_KEY = "brakePads";
-// The friction energy that wears out one set of pads. docs/car-health.md has the calibration.
-export const PAD_LIFE_ENERGY_KJ = 1_500_000;
+// The mean of the recorded fleet trips. docs/car-health.md has the calibration.
+const AVERAGE_FRICTION_KJ_PER_MI = 34;
+// Assumed for an average hybrid driver: no measured pad wear is available.
+const AVERAGE_PAD_LIFE_MI = 100_000;
+export const PAD_LIFE_ENERGY_KJ =
+  AVERAGE_FRICTION_KJ_PER_MI * AVERAGE_PAD_LIFE_MI;
 
 /** Returns the later of the driver's entry and the last pad service as `{ at, wearPct }`, or null. */
 const getKnownWear = (part, lastService) => {

@@ -29,6 +29,7 @@ test("has no results before the first trip", async () => {
   expect(await loadHealth()).toEqual({
     resistance: null,
     weakFinding: null,
+    packCode: null,
     drivingReading: null,
     stoppedReading: null,
   });

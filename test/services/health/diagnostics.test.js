@@ -41,7 +41,12 @@ test("listDistinctCodes merges the entries of one code", () => {
   const codes = [{ ...PERMANENT_CODE, status: "stored" }, PERMANENT_CODE];
 
   expect(listDistinctCodes({ codes })).toEqual([
-    { code: "P0A80", ecus: ["hybrid"], statuses: ["stored", "permanent"] },
+    {
+      code: "P0A80",
+      ecus: ["hybrid"],
+      statuses: ["stored", "permanent"],
+      isConfirmed: true,
+    },
   ]);
 });
 

@@ -9,22 +9,25 @@ const WEAK_BLOCK_DESCRIPTIONS = Object.fromEntries(
   ]),
 );
 
+/** Codes about the hybrid battery itself, which Battery health also reports. */
+export const PACK_CODE_GROUP = {
+  advice:
+    "Have the hybrid battery tested soon, and ask whether it is still under warranty.",
+  descriptions: {
+    ...WEAK_BLOCK_DESCRIPTIONS,
+    P0A80: "The car says its hybrid battery needs replacing",
+    P0A7F: "The hybrid battery has worn",
+    P3000: "The hybrid battery’s control system found a fault",
+    P3006: "The hybrid battery’s blocks are unevenly charged",
+    P0A7D: "The hybrid battery’s charge fell too low",
+    P0C30: "The hybrid battery’s charge rose too high",
+    P0AFA: "The hybrid battery’s voltage is too low",
+  },
+};
+
 /** Codes of the hybrid and brake systems, grouped by what the owner should do. */
 export const HYBRID_CODE_GROUPS = [
-  {
-    advice:
-      "Have the hybrid battery tested soon, and ask whether it is still under warranty.",
-    descriptions: {
-      ...WEAK_BLOCK_DESCRIPTIONS,
-      P0A80: "The car says its hybrid battery needs replacing",
-      P0A7F: "The hybrid battery has worn",
-      P3000: "The hybrid battery’s control system found a fault",
-      P3006: "The hybrid battery’s blocks are unevenly charged",
-      P0A7D: "The hybrid battery’s charge fell too low",
-      P0C30: "The hybrid battery’s charge rose too high",
-      P0AFA: "The hybrid battery’s voltage is too low",
-    },
-  },
+  PACK_CODE_GROUP,
   {
     advice:
       "Have the battery’s sensors and wiring checked before agreeing to a new battery.",
