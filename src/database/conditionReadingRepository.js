@@ -1,6 +1,6 @@
 import { upsertRow } from "./rowMapping";
 
-export const CONDITION_READING_TABLE = { name: "conditionReadings" };
+const CONDITION_READING_TABLE = { name: "conditionReadings" };
 
 export const saveConditionReading = (database, reading) =>
   upsertRow(database, CONDITION_READING_TABLE, reading);

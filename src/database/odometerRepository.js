@@ -1,6 +1,6 @@
 import { selectRow, upsertRow } from "./rowMapping";
 
-export const ODOMETER_READING_TABLE = { name: "odometerReadings" };
+const ODOMETER_READING_TABLE = { name: "odometerReadings" };
 
 export const saveOdometerReading = (database, reading) =>
   upsertRow(database, ODOMETER_READING_TABLE, reading);

@@ -1,6 +1,6 @@
 import { upsertRow } from "./rowMapping";
 
-export const SERVICE_REMINDER_TABLE = { name: "serviceReminders" };
+const SERVICE_REMINDER_TABLE = { name: "serviceReminders" };
 
 export const saveReminderState = (database, state) =>
   upsertRow(database, SERVICE_REMINDER_TABLE, state);

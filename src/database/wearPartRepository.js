@@ -1,6 +1,6 @@
 import { deleteRow, insertRow, selectRow, updateRow } from "./rowMapping";
 
-export const WEAR_PART_TABLE = { name: "wearParts" };
+const WEAR_PART_TABLE = { name: "wearParts" };
 
 export const insertWearPart = (database, part) =>
   insertRow(database, WEAR_PART_TABLE, part);

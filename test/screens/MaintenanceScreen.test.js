@@ -77,9 +77,7 @@ test("logging a service moves the due point and adds it to the history", async (
 
   await logOilChange();
 
-  expect(
-    await screen.findByText("Due Jan 6, 2028 or in 10,000 mi"),
-  ).toBeVisible();
+  expect(await screen.findByText("Due Jan 2028 or in 10,000 mi")).toBeVisible();
   expect(screen.getByText("Jan 6, 2027 · 82,500 mi")).toBeVisible();
   expect(screen.getByText("$89.50")).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { formatCalendarDate } from "../../utils/calendarDates";
 import { formatCount, formatNumber } from "../../utils/numberFormat";
 import { PAD_REMINDER_WEAR_PCT, REMINDER_LEAD_MI } from "./dueStatus";
 
-// Beyond two months a date is easier to picture than a number of days.
+// Beyond two months the month is easier to picture than a number of days.
 const MAX_COUNTDOWN_DAYS = 60;
 
 export const formatWholeDistance = (formatter, distanceMi) =>
@@ -14,7 +14,7 @@ const describeDueDay = ({ remainingDays, dueDate }) => {
   if (remainingDays === 0) return "today";
   return remainingDays <= MAX_COUNTDOWN_DAYS
     ? `in ${formatCount(remainingDays, "day")}`
-    : formatCalendarDate(dueDate);
+    : formatCalendarDate(dueDate, "MMM yyyy");
 };
 
 /** Returns when the part of `schedule` is due, as of today: "Due in 10 days or in 1,200 mi". */
