@@ -9,6 +9,7 @@ export const FAULTS = {
     environment.setRepliesDelayed(isActive),
   bluetoothOff: (environment, isActive) =>
     environment.setBluetoothOff(isActive),
+  ignitionOff: ({ simulator }, isActive) => simulator.setIgnition(!isActive),
   otherCar: (environment, isActive) =>
     environment.moveAdapter(isActive ? 1 : 0),
   clockJump: (environment, isActive) => isActive && environment.jumpClock(),

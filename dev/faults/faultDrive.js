@@ -111,6 +111,12 @@ const checkSavedData = async (environment, { carIds, getTrueState }) => {
   const violations = savedTrips
     .filter(({ state }) => state === "recording")
     .map(({ startAt }) => `leftRecording: the trip with startAt ${startAt}`);
+  const weakReadings = await database.all(
+    "SELECT * FROM batteryReadings WHERE carId = ? AND weakModuleIndex IS NOT NULL",
+    [carIds[0]],
+  );
+  if (weakReadings.length > 0)
+    violations.push("falseWeakBlock: in the healthy first vehicle");
   for (const observedTrip of observer.trips) {
     const savedTrip =
       savedTrips.find(({ startAt }) => startAt === observedTrip.startAt) ??
