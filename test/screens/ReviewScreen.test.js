@@ -123,7 +123,7 @@ test("an earlier week opens from the list of all weeks", async () => {
   await openReview([{ ...TWO_WEEKS_AGO, fuelGal: 0.16 }, LAST_WEEK]);
 
   await pressButton("See all");
-  await pressButton(/Dec 20 – Dec 27, 2026/);
+  await pressButton(/Dec 20 – 27, 2026/);
 
   expect(screen.getByLabelText("You: 62.5 MPG")).toBeOnTheScreen();
 });

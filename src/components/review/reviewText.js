@@ -1,5 +1,5 @@
 import { getWeekEnd } from "../../services/review/reviewWeek";
-import { formatCalendarDate } from "../../utils/calendarDates";
+import { formatCalendarDate, getMonthStart } from "../../utils/calendarDates";
 import { formatCount, formatShare } from "../../utils/numberFormat";
 
 // The baseline is an estimate, so a smaller difference reads as a tie.
@@ -9,12 +9,16 @@ export const NO_REVIEW_TEXTS = {
   icon: "calendar-check-outline",
   title: "Your first review comes on Sunday",
   message:
-    "Record a trip this week. On Sunday at 6 PM you’ll see how you compare with an average driver, and where your gas went.",
+    "Record a trip this week. On Sunday evening you’ll see how you compare with an average driver, and where your gas went.",
 };
 
-/** Returns "Dec 27 – Jan 3, 2027". */
-export const formatWeekRange = (weekStart) =>
-  `${formatCalendarDate(weekStart, "MMM d")} – ${formatCalendarDate(getWeekEnd(weekStart))}`;
+/** Returns "Dec 20 – 27, 2026" or "Dec 27 – Jan 3, 2027". */
+export const formatWeekRange = (weekStart) => {
+  const weekEnd = getWeekEnd(weekStart);
+  const isOneMonth = getMonthStart(weekStart) === getMonthStart(weekEnd);
+  const endPattern = isOneMonth ? "d, yyyy" : "MMM d, yyyy";
+  return `${formatCalendarDate(weekStart, "MMM d")} – ${formatCalendarDate(weekEnd, endPattern)}`;
+};
 
 /** Returns the headline of `review`: its fuel use against the average driver's. */
 export const describeResult = ({ fuelGal, gallonsSaved }) => {
