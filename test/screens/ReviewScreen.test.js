@@ -154,5 +154,5 @@ test("the Sunday notification opens the new review", async () => {
   });
   await flushUpdates();
 
-  expect(await screen.findByText("Jan 3 – Jan 10, 2027")).toBeOnTheScreen();
+  expect(await screen.findByText("Jan 3 – 10, 2027")).toBeOnTheScreen();
 });
