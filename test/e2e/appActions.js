@@ -45,8 +45,7 @@ export const pairSimulatedCar = async (page) => {
 
 /** Goes from Onboarding to the tabs, with the sample history loaded. */
 export const loadSampleHistory = async (page) => {
-  await clickButton(page, "No adapter");
-  await clickButton(page, "Back");
+  await waitForText(page, "Hybrid driving coach");
   await clickButton(page, "Open dev panel");
   await clickButton(page, "Load sample history");
   await page.getByText("Dev panel").waitFor({ state: "hidden" });
