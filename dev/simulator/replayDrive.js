@@ -49,7 +49,7 @@ const playObservedDrive = async (
   const rateMeter = createCoachingRateMeter(drive);
   const unsubscribe = subscribeToReadings((reading) => {
     rateMeter.addReading(reading);
-    onLiveState?.(liveStore.getState(), reading.monotonicMs - startMs);
+    onLiveState?.(liveStore.getState(), reading.monotonicMs - startMs, reading);
   });
   const onFix = services.platform.location.emitFix;
   await clock.runUntilSettled(simulator.playDrive(drive, { onFix }));
@@ -80,7 +80,7 @@ export const createReplaySession = async ({
   /**
    * Switches the car on at the wall time `startTimeMs`, pairs it if it is new,
    * plays `drive` once recording has begun and switches the car off. Calls
-   * `onLiveState(liveState, t)` after each reading. Resolves to `{ trip,
+   * `onLiveState(liveState, t, reading)` for each reading. Resolves to `{ trip,
    * batteryReading, coachingRateHz }`; the first two are null if no trip was saved.
    */
   const recordDrive = async (drive, { startTimeMs, onLiveState } = {}) => {

@@ -1,5 +1,5 @@
 import { readdirSync } from "node:fs";
-import { selectReadings } from "../../dev/simulator/pollRate";
+import { selectReadings } from "../../dev/simulator/readings";
 import { createRecordedVehicle } from "../../dev/simulator/recordedVehicle";
 import { probeSimulatedVehicle } from "../../dev/simulator/simulatedSession";
 import { getRecordedPath, readRecordedJson } from "./recordedData";

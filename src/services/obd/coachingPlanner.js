@@ -19,7 +19,7 @@ const ENGINE_PIDS = [
 ];
 
 /** Speed is last, so that its absence also exposes an adapter that truncates a batch. */
-export const listCoachingPids = (capabilities) => [
+const listCoachingPids = (capabilities) => [
   ...selectSupportedParameters([...ENGINE_PIDS, pedal], capabilities),
   speed,
 ];

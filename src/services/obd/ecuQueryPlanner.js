@@ -13,8 +13,12 @@ const includesParameter = (parameters, parameter) =>
 /**
  * Two header changes separate `step` from the broadcasts, which would delay the
  * brake warning. Returns it as steps that also read speed from the same ECU.
+ *
+ * A request for speed alone costs a coaching round. Before a one-request step
+ * it is sent only when a slow link may already be timing a hard brake: braking
+ * that begins later cannot reach the threshold before the broadcasts resume.
  */
-const addSpeedRead = (step, speedParameters) => {
+const addSpeedRead = (step, speedParameters, conditions) => {
   const [firstRequest] = step.requests;
   const speedParameter = speedParameters.find(
     ({ header }) => header === firstRequest[0].header,
@@ -23,8 +27,15 @@ const addSpeedRead = (step, speedParameters) => {
     return [step];
   }
   const optionalSignals = Object.keys(speedParameter.signals);
-  return includesParameter(firstRequest, speedParameter)
-    ? [{ ...step, optionalSignals }]
+  if (includesParameter(firstRequest, speedParameter)) {
+    return [{ ...step, optionalSignals }];
+  }
+  const canSkipSpeedRead =
+    optionalSignals.length === 1 &&
+    step.requests.length === 1 &&
+    !conditions.deceleratingOnSlowLink;
+  return canSkipSpeedRead
+    ? [step]
     : [{ requests: [[speedParameter]], optionalSignals }, step];
 };
 
@@ -61,5 +72,7 @@ export const createEcuQueryPlanner = (capabilities) => {
   return (context) =>
     takeDueQueries(context, 1)
       .map(buildStep)
-      .flatMap((step) => addSpeedRead(step, speedParameters));
+      .flatMap((step) =>
+        addSpeedRead(step, speedParameters, context.conditions),
+      );
 };

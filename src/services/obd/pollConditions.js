@@ -66,6 +66,7 @@ export const createPollConditions = () => {
       outsideBrakingPause: nowMs - brakingPauseStartMs >= BRAKING_PAUSE_MS,
       notDecelerating: !isDecelerating,
       deceleratingOnFastLink: isDecelerating && isLinkFast,
+      deceleratingOnSlowLink: isDecelerating && !isLinkFast,
       spareCapacity: isStopped || (isLinkFast && !isDecelerating),
     };
   };

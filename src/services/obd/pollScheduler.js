@@ -4,7 +4,7 @@ import { createFuelRateDeriver } from "./fuelRate";
 import { createPollConditions } from "./pollConditions";
 import { runPollStep } from "./pollStep";
 
-// An ECU query takes four commands. Three broadcasts between two queries keep
+// An ECU query takes three or four commands. Three broadcasts between two keep
 // coaching above 3 Hz at 8 commands a second, however many queries are due.
 const MIN_BROADCAST_COUNT = 3;
 

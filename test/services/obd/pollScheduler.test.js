@@ -1,13 +1,24 @@
 import { createDrive } from "../../../dev/simulator/drives";
 import { GENERATED_VEHICLES } from "../../../dev/simulator/generatedVehicles";
 import {
-  CRUISING_STATE,
   findLongestIntervalMs,
   selectReadings,
-} from "../../../dev/simulator/pollRate";
+} from "../../../dev/simulator/readings";
 import { probeSimulatedVehicle } from "../../../dev/simulator/simulatedSession";
 
 const FAMILIES = ["gen2", "gen3", "tnga"];
+
+// No two signals have the same value.
+const CRUISING_STATE = {
+  speedKmh: 72,
+  rpm: 1600,
+  fuelRateLph: 4,
+  coolantC: 88,
+  ambientC: 18,
+  socPct: 60,
+  battCurrentA: 12,
+  battVoltageV: 224,
+};
 
 const startCruising = async (family, simulatorOptions) => {
   const context = await probeSimulatedVehicle({
@@ -65,6 +76,30 @@ describe.each(FAMILIES)("polling a %s car", (family) => {
     expect(listDistinctValues(await pollFor(120_000))).toEqual(
       EXPECTED_DISTINCT_VALUES,
     );
+  });
+
+  test("leaves at most three commands between two speed readings while cruising", async () => {
+    const { pollFor } = await startCruising(family);
+
+    const readings = selectReadings(await pollFor(90_000), "speedKmh");
+
+    expect(findLongestIntervalMs(readings)).toBeLessThan(5 * 125);
+  });
+
+  test("leaves at most two commands between two speed readings while slowing", async () => {
+    const { simulator, pollFor } = await probeSimulatedVehicle({
+      vehicle: GENERATED_VEHICLES[family],
+    });
+    simulator.playDrive(
+      createDrive([
+        { ...CRUISING_STATE, t: 0, pedalPct: 0 },
+        { t: 4000, speedKmh: 56 },
+      ]),
+    );
+
+    const readings = selectReadings(await pollFor(4000), "speedKmh");
+
+    expect(findLongestIntervalMs(readings)).toBeLessThan(4 * 125);
   });
 
   test("reads speed with every command in the first 1.2 s of hard braking", async () => {

@@ -1,12 +1,7 @@
 import { ENGINE_HEADER, HYBRID_HEADER } from "../ecuAddresses";
 import { readWord, readWords } from "../hexBytes";
 import { CHASSIS_QUERIES } from "./chassisSignals";
-import {
-  BATTERY_INTERVAL_MS,
-  defineQuery,
-  RARE_INTERVAL_MS,
-  SLOW_INTERVAL_MS,
-} from "./queries";
+import { defineQuery, RARE_INTERVAL_MS, SLOW_INTERVAL_MS } from "./queries";
 import {
   decodeBatteryTemperatureC,
   decodePercent,
@@ -14,6 +9,10 @@ import {
   decodeTemperatureC,
 } from "./sharedFormulas";
 import { STANDARD_PIDS } from "./standardSignals";
+
+// Below BATTERY_INTERVAL_MS, because on a slow adapter the many other queries
+// of this family displace some readings, which would leave less than 1 Hz.
+const BLOCK_INTERVAL_MS = 900;
 
 const DRIVING_DATA = {
   header: HYBRID_HEADER,
@@ -96,7 +95,7 @@ export const GEN3_FAMILY = {
     { ...STANDARD_PIDS.speed, header: ENGINE_HEADER },
   ],
   queries: [
-    defineQuery(BLOCK_PARAMETERS, BATTERY_INTERVAL_MS, "outsideBrakingPause"),
+    defineQuery(BLOCK_PARAMETERS, BLOCK_INTERVAL_MS, "outsideBrakingPause"),
     defineQuery([AIR_CONDITIONING], SLOW_INTERVAL_MS, "notDecelerating"),
     defineQuery([BATTERY_TEMPERATURE], RARE_INTERVAL_MS, "notDecelerating"),
     defineQuery([MISFIRES], RARE_INTERVAL_MS, "engineUnderLoad"),
