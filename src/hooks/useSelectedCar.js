@@ -13,3 +13,7 @@ export const useSelectedCar = () => {
       cars.find((car) => car.id === selectedCarId) ?? cars[0] ?? null,
   });
 };
+
+/** Returns a query whose data is the car `carId`, or null. */
+export const useCar = (carId) =>
+  useCars({ select: (cars) => cars.find((car) => car.id === carId) ?? null });

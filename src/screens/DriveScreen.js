@@ -11,7 +11,7 @@ import { GUTTER } from "../constants/layout";
 import { useServices } from "../contexts/ServicesContext";
 import { useDriveState } from "../hooks/useDriveState";
 import { useSavedTripNavigation } from "../hooks/useSavedTripNavigation";
-import { useCars } from "../hooks/useSelectedCar";
+import { useCar } from "../hooks/useSelectedCar";
 
 export const DriveScreen = ({ navigation }) => {
   const { drive } = useServices();
@@ -19,9 +19,7 @@ export const DriveScreen = ({ navigation }) => {
     (state) => state.isRecording || state.connectionStatus === "connected",
   );
   const carId = useDriveState((state) => state.carId);
-  const { data: carName } = useCars({
-    select: (cars) => cars.find((car) => car.id === carId)?.nickname,
-  });
+  const { data: car } = useCar(carId);
   useSavedTripNavigation();
 
   if (!isLive) {
@@ -34,7 +32,7 @@ export const DriveScreen = ({ navigation }) => {
 
   const header = (
     <Row gap={0} style={styles.header}>
-      <DriveStatusLine liveStore={drive.liveStore} carName={carName} />
+      <DriveStatusLine liveStore={drive.liveStore} carName={car?.nickname} />
       <VoiceToggle />
       <IconButton
         icon="cog"
@@ -45,7 +43,7 @@ export const DriveScreen = ({ navigation }) => {
   );
   return (
     <ScreenFrame header={header} isScrollable={false}>
-      <DriveDashboard controller={drive} />
+      <DriveDashboard controller={drive} car={car} />
     </ScreenFrame>
   );
 };

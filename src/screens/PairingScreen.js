@@ -1,9 +1,11 @@
 import { useEffect, useState } from "react";
 import { AppText } from "../components/common/AppText";
+import { Button } from "../components/common/Button";
 import { EmptyState } from "../components/common/EmptyState";
 import { LoadingState } from "../components/common/LoadingState";
 import { StackScreen } from "../components/common/StackScreen";
 import { PermissionRow } from "../components/onboarding/PermissionRow";
+import { AdapterLimitsNotice } from "../components/pairing/AdapterLimitsNotice";
 import { PairingFlow } from "../components/pairing/PairingFlow";
 import { useToast } from "../contexts/ToastContext";
 import { useDriveState } from "../hooks/useDriveState";
@@ -13,18 +15,28 @@ export const PairingScreen = ({ navigation }) => {
   const showToast = useToast();
   const bluetoothPermission = usePermission("bluetooth");
   const isRecording = useDriveState((state) => state.isRecording);
-  const [isPaired, setIsPaired] = useState(false);
+  const [pairedCar, setPairedCar] = useState(null);
+  const isFinished = pairedCar?.capabilities.adapterLimits.length === 0;
+  const openDrive = () => navigation.popTo("Tabs", { screen: "Drive" });
 
   // Navigating in an effect lets the car form's modal unmount before this screen does.
   useEffect(() => {
-    if (!isPaired) return;
+    if (!isFinished) return;
     showToast("Your car is paired");
     navigation.popTo("Tabs", { screen: "Drive" });
-  }, [isPaired, navigation, showToast]);
+  }, [isFinished, navigation, showToast]);
 
   const renderContent = () => {
-    if (isPaired || bluetoothPermission.status === null)
+    if (isFinished || bluetoothPermission.status === null)
       return <LoadingState />;
+    if (pairedCar) {
+      return (
+        <EmptyState icon="check-bold" tone="success" title="Your car is paired">
+          <AdapterLimitsNotice capabilities={pairedCar.capabilities} />
+          <Button label="Go to Drive" onPress={openDrive} />
+        </EmptyState>
+      );
+    }
     if (isRecording) {
       return (
         <EmptyState
@@ -32,7 +44,7 @@ export const PairingScreen = ({ navigation }) => {
           title="A trip is recording"
           message="End it when you have stopped, then pair another car or adapter."
           actionLabel="Go to Drive"
-          onAction={() => navigation.popTo("Tabs", { screen: "Drive" })}
+          onAction={openDrive}
         />
       );
     }
@@ -46,7 +58,7 @@ export const PairingScreen = ({ navigation }) => {
         </>
       );
     }
-    return <PairingFlow onPaired={() => setIsPaired(true)} />;
+    return <PairingFlow onPaired={setPairedCar} />;
   };
 
   return <StackScreen title="Pair your adapter">{renderContent()}</StackScreen>;

@@ -1,8 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { ACTION_FAILED_MESSAGE } from "../../constants/messages";
 import { useDataTask } from "../../hooks/useDataTask";
 import { useDriveState } from "../../hooks/useDriveState";
+import {
+  DATE_TIME_PATTERN,
+  useInstantFormatter,
+} from "../../hooks/useInstantFormatter";
 import { usePreference } from "../../hooks/usePreference";
 import { exportBackup } from "../../services/backup/backupExport";
 import { pickBackup } from "../../services/backup/backupRestore";
@@ -10,13 +14,10 @@ import { TRIP_IN_PROGRESS_MESSAGE } from "../../services/backup/exclusiveAccess"
 import { getUserMessage } from "../../utils/userError";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
-import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Notice } from "../common/Notice";
 import { Row } from "../common/Row";
 import { SectionHeader } from "../common/SectionHeader";
-import { TintedIcon } from "../common/TintedIcon";
-import { BackupTime } from "./BackupTime";
 import { DeleteAllModal } from "./DeleteAllModal";
 import { RestoreModal } from "./RestoreModal";
 import { TaskProgress } from "./TaskProgress";
@@ -24,6 +25,7 @@ import { TaskProgress } from "./TaskProgress";
 export const DataSection = () => {
   const isRecording = useDriveState((state) => state.isRecording);
   const lastBackupAt = usePreference("lastBackupAt");
+  const formatInstant = useInstantFormatter();
   const backupTask = useDataTask(exportBackup);
   const pickTask = useDataTask(pickBackup);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
@@ -39,16 +41,13 @@ export const DataSection = () => {
   return (
     <>
       <SectionHeader title="Your data" />
-      <Card variant="row" style={styles.card}>
-        <Row accessible>
-          <TintedIcon name="content-save-outline" size={22} />
-          <View style={styles.texts}>
-            <AppText variant="strong">
-              {lastBackupAt === null ? "No backup yet" : "Last backup file"}
-            </AppText>
-            {lastBackupAt === null ? null : <BackupTime at={lastBackupAt} />}
-          </View>
-        </Row>
+      <ListRow
+        icon="content-save-outline"
+        title={lastBackupAt === null ? "No backup yet" : "Last backup file"}
+        subtitle={
+          lastBackupAt && formatInstant(lastBackupAt, DATE_TIME_PATTERN)
+        }
+      >
         <AppText variant="secondary">
           Keep a backup somewhere other than this phone. It includes your
           routes, so keep it private.
@@ -83,7 +82,7 @@ export const DataSection = () => {
             style={styles.button}
           />
         </Row>
-      </Card>
+      </ListRow>
       <ListRow
         icon="trash-can-outline"
         tone="error"
@@ -102,8 +101,6 @@ export const DataSection = () => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
-  texts: { flex: 1 },
   buttons: { flexWrap: "wrap" },
   button: { flexGrow: 1 },
 });

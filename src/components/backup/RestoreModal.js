@@ -3,12 +3,15 @@ import { RADII } from "../../constants/layout";
 import { usePalette } from "../../contexts/PaletteContext";
 import { useToast } from "../../contexts/ToastContext";
 import { useDataTask } from "../../hooks/useDataTask";
+import {
+  DATE_TIME_PATTERN,
+  useInstantFormatter,
+} from "../../hooks/useInstantFormatter";
 import { restoreBackup } from "../../services/backup/backupRestore";
 import { formatNumber } from "../../utils/numberFormat";
 import { AppText } from "../common/AppText";
 import { ConfirmModal } from "../common/ConfirmModal";
 import { MetricGrid } from "../common/MetricGrid";
-import { BackupTime } from "./BackupTime";
 import { TaskProgress } from "./TaskProgress";
 
 const TABLE_LABELS = {
@@ -21,6 +24,7 @@ const TABLE_LABELS = {
 /** Shows what `backup`, from inspectBackup, holds and restores it once confirmed. */
 export const RestoreModal = ({ backup, onClose }) => {
   const palette = usePalette();
+  const formatInstant = useInstantFormatter();
   const showToast = useToast();
   const restoreTask = useDataTask(restoreBackup);
   const { header, carNicknames } = backup;
@@ -43,7 +47,9 @@ export const RestoreModal = ({ backup, onClose }) => {
           <AppText variant="strong" numberOfLines={3}>
             {carNicknames.join(", ") || "No cars"}
           </AppText>
-          <BackupTime at={header.createdAt} />
+          <AppText variant="secondary">
+            {formatInstant(header.createdAt, DATE_TIME_PATTERN)}
+          </AppText>
         </View>
         <MetricGrid
           metrics={Object.entries(TABLE_LABELS).map(([tableName, label]) => ({

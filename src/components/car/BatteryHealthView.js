@@ -6,7 +6,7 @@ import { Notice } from "../common/Notice";
 import { QueryView } from "../common/QueryView";
 import { SectionHeader } from "../common/SectionHeader";
 import { getBatteryVerdict } from "./batteryVerdict";
-import { NOT_REPORTED_TEXT } from "./carText";
+import { describeMissingModules } from "./carFeatures";
 import { ModuleCheckCard } from "./ModuleCheckCard";
 import { ModuleReadingCard } from "./ModuleReadingCard";
 import { ResistanceCard } from "./ResistanceCard";
@@ -50,7 +50,7 @@ export const BatteryHealthView = ({ car }) => {
             icon="battery-unknown"
             tone="secondary"
             title="Module voltages"
-            subtitle={NOT_REPORTED_TEXT}
+            subtitle={describeMissingModules(car)}
           />
         )}
         {otherReadings.map((reading) => (

@@ -9,6 +9,7 @@ import { Icon } from "../common/Icon";
 import { IconTile } from "../common/IconTile";
 import { Row } from "../common/Row";
 import { AttentionCard } from "./AttentionCard";
+import { CarFeaturesRow } from "./CarFeaturesRow";
 import { CarFormModal } from "./CarFormModal";
 import { OtherCarsNotice } from "./OtherCarsNotice";
 import {
@@ -37,7 +38,7 @@ export const CarOverview = ({ car, overview }) => {
       route: "Diagnostics",
       label: "Diagnostics",
       icon: "engine-outline",
-      ...summarizeScan(snapshot),
+      ...summarizeScan(snapshot, car),
       ...(isScanning && { value: "Scanning…" }),
     },
     {
@@ -82,6 +83,7 @@ export const CarOverview = ({ car, overview }) => {
         trailing={<Icon name="pencil-outline" size={20} />}
         onPress={() => setIsEditing(true)}
       />
+      <CarFeaturesRow car={car} />
       <OtherCarsNotice selectedCarId={car.id} />
       {isEditing ? (
         <CarFormModal

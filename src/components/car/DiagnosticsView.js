@@ -2,11 +2,16 @@ import { useToast } from "../../contexts/ToastContext";
 import { listDiagnosticSnapshots } from "../../database/diagnosticSnapshotRepository";
 import { useCodeScan } from "../../hooks/useCodeScan";
 import { useGrowingList } from "../../hooks/useGrowingList";
-import { useInstantFormatter } from "../../hooks/useInstantFormatter";
+import {
+  DATE_TIME_PATTERN,
+  useInstantFormatter,
+} from "../../hooks/useInstantFormatter";
 import { Button } from "../common/Button";
+import { Notice } from "../common/Notice";
 import { QueryView } from "../common/QueryView";
 import { SectionHeader } from "../common/SectionHeader";
 import { CarActionButton } from "./CarActionButton";
+import { hasEmissionCodesOnly, EMISSION_CODES_ONLY_TEXT } from "./carFeatures";
 import { summarizeScan } from "./sectionSummaries";
 import { SnapshotDetails } from "./SnapshotDetails";
 import { SnapshotRow } from "./SnapshotRow";
@@ -26,7 +31,7 @@ export const DiagnosticsView = ({ car }) => {
 
   const renderSnapshots = ({ rows, hasMore }) => {
     const [latestSnapshot, ...earlierSnapshots] = rows;
-    const { value, tone } = summarizeScan(latestSnapshot);
+    const { value, tone } = summarizeScan(latestSnapshot, car);
     return (
       <>
         <StatusCard
@@ -35,8 +40,8 @@ export const DiagnosticsView = ({ car }) => {
           title={value}
           message={
             latestSnapshot
-              ? `Scanned ${formatInstant(latestSnapshot.at, "MMM d, yyyy, h:mm a")}`
-              : "A scan reads the trouble codes of the engine, hybrid system and battery. It never changes or clears anything."
+              ? `Scanned ${formatInstant(latestSnapshot.at, DATE_TIME_PATTERN)}`
+              : "A scan reads the car’s trouble codes. It never changes or clears anything."
           }
         >
           <CarActionButton
@@ -45,12 +50,15 @@ export const DiagnosticsView = ({ car }) => {
             action={scan}
           />
         </StatusCard>
+        {hasEmissionCodesOnly(car) ? (
+          <Notice message={EMISSION_CODES_ONLY_TEXT} />
+        ) : null}
         {latestSnapshot ? <SnapshotDetails snapshot={latestSnapshot} /> : null}
         {earlierSnapshots.length > 0 ? (
           <SectionHeader title="Earlier scans" />
         ) : null}
         {earlierSnapshots.map((snapshot) => (
-          <SnapshotRow key={snapshot.id} snapshot={snapshot} />
+          <SnapshotRow key={snapshot.id} car={car} snapshot={snapshot} />
         ))}
         {hasMore ? (
           <Button variant="plain" label="Show more" onPress={showMore} />

@@ -1,6 +1,9 @@
 import { View } from "react-native";
 import { median } from "simple-statistics";
-import { useInstantFormatter } from "../../hooks/useInstantFormatter";
+import {
+  DATE_TIME_PATTERN,
+  useInstantFormatter,
+} from "../../hooks/useInstantFormatter";
 import {
   calculateDeviationsV,
   WEAK_THRESHOLDS_V,
@@ -41,7 +44,7 @@ export const ModuleReadingCard = ({ reading }) => {
           {source === "trip" ? "While driving" : "While stopped"}
         </AppText>
         <AppText variant="caption">
-          {formatInstant(at, "MMM d, yyyy, h:mm a")}
+          {formatInstant(at, DATE_TIME_PATTERN)}
         </AppText>
       </View>
       <LimitChart

@@ -7,10 +7,10 @@ import { summarizeScan } from "./sectionSummaries";
 import { SnapshotDetails } from "./SnapshotDetails";
 
 /** An earlier scan, which opens in a sheet. */
-export const SnapshotRow = ({ snapshot }) => {
+export const SnapshotRow = ({ car, snapshot }) => {
   const formatInstant = useInstantFormatter();
   const [isOpen, setIsOpen] = useState(false);
-  const { value, tone } = summarizeScan(snapshot);
+  const { value, tone } = summarizeScan(snapshot, car);
   const codes = listDistinctCodes(snapshot).map(({ code }) => code);
   const dateText = formatInstant(snapshot.at);
 

@@ -7,6 +7,7 @@ import { isServiceDue } from "../../services/maintenance/dueStatus";
 import { describeDue } from "../../services/maintenance/dueText";
 import { formatCount, formatShare } from "../../utils/numberFormat";
 import { DUE_STATUS_TONES } from "../maintenance/partAppearance";
+import { hasEmissionCodesOnly } from "./carFeatures";
 import {
   formatModuleName,
   formatResistance,
@@ -60,10 +61,14 @@ export const summarizeBattery = (health, car) => {
   ]);
 };
 
-export const summarizeScan = (snapshot) => {
+export const summarizeScan = (snapshot, car) => {
   if (!snapshot) return buildSummary("Not scanned", "secondary");
   const outcome = getScanOutcome(snapshot);
-  if (outcome === "clear") return buildSummary("No codes", "success");
+  if (outcome === "clear") {
+    return hasEmissionCodesOnly(car)
+      ? buildSummary("No emissions codes", "primary")
+      : buildSummary("No codes", "success");
+  }
   if (outcome === "incomplete") return buildSummary("Incomplete", "secondary");
   if (outcome === "lampOn") {
     return buildSummary("Light is on", "error", [

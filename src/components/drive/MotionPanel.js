@@ -5,7 +5,7 @@ import { SpeedReadout } from "./SpeedReadout";
 import { StopSummaryCard } from "./StopSummaryCard";
 
 /** Speed and pedal, replaced in the same space by the stop summary during a stop. */
-export const MotionPanel = ({ liveStore }) => {
+export const MotionPanel = ({ liveStore, glideLevel }) => {
   const stopSummary = useStore(liveStore, (state) => state.stopSummary);
   return (
     <View style={styles.panel}>
@@ -14,7 +14,7 @@ export const MotionPanel = ({ liveStore }) => {
       ) : (
         <>
           <SpeedReadout liveStore={liveStore} />
-          <PedalBar liveStore={liveStore} />
+          <PedalBar liveStore={liveStore} glideLevel={glideLevel} />
         </>
       )}
     </View>

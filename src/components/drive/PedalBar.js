@@ -1,11 +1,18 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { usePalette } from "../../contexts/PaletteContext";
+import { UNKNOWN_VALUE_TEXT } from "../../utils/numberFormat";
 import { AppText } from "../common/AppText";
 import { Row } from "../common/Row";
 
 // Ordinary driving stays in the first part of the pedal's travel, so the bar magnifies it.
 const FULL_SCALE_PEDAL_PCT = 70;
+
+const GLIDE_ZONE_LABELS = {
+  full: "Glide zone",
+  estimated: "Glide zone (estimated)",
+  none: "No glide cue in this car",
+};
 
 const getBarWidth = (pedalPct) =>
   `${Math.min((pedalPct / FULL_SCALE_PEDAL_PCT) * 100, 100)}%`;
@@ -13,14 +20,16 @@ const getBarWidth = (pedalPct) =>
 const selectWholePedalPct = ({ pedalPct }) =>
   pedalPct === null ? null : Math.round(pedalPct);
 
-export const PedalBar = ({ liveStore }) => {
+/** `glideLevel` is the `level` from getGlideSupport. */
+export const PedalBar = ({ liveStore, glideLevel }) => {
   const palette = usePalette();
   const pedalPct = useStore(liveStore, selectWholePedalPct);
   const thresholdPct = useStore(
     liveStore,
     (state) => state.glidePedalThresholdPct,
   );
-  const pedalText = pedalPct === null ? "–" : `${pedalPct}%`;
+  const hasGlideZone = glideLevel !== "none" && thresholdPct !== null;
+  const pedalText = pedalPct === null ? UNKNOWN_VALUE_TEXT : `${pedalPct}%`;
 
   return (
     <View
@@ -29,7 +38,7 @@ export const PedalBar = ({ liveStore }) => {
       style={styles.container}
     >
       <View style={[styles.track, { backgroundColor: palette.track }]}>
-        {thresholdPct ? (
+        {hasGlideZone ? (
           <View
             style={[
               styles.glideBand,
@@ -50,8 +59,12 @@ export const PedalBar = ({ liveStore }) => {
         ) : null}
       </View>
       <Row style={styles.legend}>
-        <AppText variant="caption" color="successText" allowFontScaling={false}>
-          {thresholdPct ? "Glide zone" : ""}
+        <AppText
+          variant="caption"
+          color={hasGlideZone ? "successText" : "secondaryText"}
+          allowFontScaling={false}
+        >
+          {GLIDE_ZONE_LABELS[glideLevel]}
         </AppText>
         <AppText variant="caption" allowFontScaling={false}>
           {pedalPct === null ? "Gas pedal –" : "Gas pedal"}

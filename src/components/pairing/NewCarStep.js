@@ -13,10 +13,8 @@ export const NewCarStep = ({ identification, onPaired, onCancel }) => {
     pairing.selectExistingCar(identification, carId),
   );
 
-  const handleSubmit = async (details) => {
-    await saveCar.mutateAsync(details);
-    onPaired();
-  };
+  const handleSubmit = async (details) =>
+    onPaired(await saveCar.mutateAsync(details));
 
   if (identification.outcome === "newCar") {
     return (
@@ -34,7 +32,7 @@ export const NewCarStep = ({ identification, onPaired, onCancel }) => {
         identification={identification}
         onSelectModel={setSelectedModel}
         onSelectCar={(carId) =>
-          selectCar.mutate(carId, { onSuccess: onPaired })
+          selectCar.mutate(carId, { onSuccess: (car) => onPaired(car) })
         }
       />
       {selectedModel ? (

@@ -7,7 +7,7 @@ import { DeviceList } from "./DeviceList";
 import { NewCarStep } from "./NewCarStep";
 import { UnsupportedVehicleState } from "./UnsupportedVehicleState";
 
-/** Scans, identifies the car behind the chosen device, and calls `onPaired` once it is saved. */
+/** Scans, identifies the car behind the chosen device, and calls `onPaired(car)` once it is saved. */
 export const PairingFlow = ({ onPaired }) => {
   const { pairing, refreshDerivedData } = useServices();
   const {
@@ -19,10 +19,10 @@ export const PairingFlow = ({ onPaired }) => {
     error,
   } = useMutation({
     mutationFn: (selectedDevice) => pairing.identifyVehicle(selectedDevice),
-    onSuccess: ({ outcome }) => {
+    onSuccess: ({ outcome, car }) => {
       if (outcome !== "knownCar") return;
       refreshDerivedData();
-      onPaired();
+      onPaired(car);
     },
   });
 

@@ -3,15 +3,18 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDriveState } from "../../hooks/useDriveState";
 import { usePreference } from "../../hooks/usePreference";
+import { useSelectedCar } from "../../hooks/useSelectedCar";
 import { useUpdatePreferences } from "../../hooks/useUpdatePreferences";
 import { Button } from "../common/Button";
 import { ConfirmModal } from "../common/ConfirmModal";
 import { ListRow } from "../common/ListRow";
 import { Row } from "../common/Row";
+import { AdapterLimitsNotice } from "../pairing/AdapterLimitsNotice";
 
 export const AdapterCard = () => {
   const navigation = useNavigation();
   const adapter = usePreference("adapter");
+  const { data: car } = useSelectedCar();
   const isRecording = useDriveState((state) => state.isRecording);
   const updatePreferences = useUpdatePreferences();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -38,6 +41,7 @@ export const AdapterCard = () => {
           : "Connects when you open the app"
       }
     >
+      <AdapterLimitsNotice capabilities={car?.capabilities} />
       <Row>
         <Button
           variant="outline"

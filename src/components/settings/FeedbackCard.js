@@ -1,5 +1,4 @@
-import { useServices } from "../../contexts/ServicesContext";
-import { formatCalendarDate, getClockDate } from "../../utils/calendarDates";
+import { useInstantFormatter } from "../../hooks/useInstantFormatter";
 import { AppText } from "../common/AppText";
 import { ListRow } from "../common/ListRow";
 
@@ -15,11 +14,11 @@ const WAITING_STATUS = {
 };
 
 export const FeedbackCard = ({ feedback }) => {
-  const { clock } = useServices().platform;
+  const formatInstant = useInstantFormatter();
   return (
     <ListRow
       {...(feedback.sentAt === null ? WAITING_STATUS : SENT_STATUS)}
-      subtitle={formatCalendarDate(getClockDate(clock, feedback.createdAt))}
+      subtitle={formatInstant(feedback.createdAt)}
     >
       <AppText selectable>{feedback.text}</AppText>
     </ListRow>

@@ -6,6 +6,7 @@ import { FactCard } from "../common/FactCard";
 import { MetricGrid } from "../common/MetricGrid";
 import { ProgressBar } from "../common/ProgressBar";
 import { TintedIcon } from "../common/TintedIcon";
+import { GlideNotice } from "../drive/GlideNotice";
 import { buildHabitMetrics } from "./habitMetrics";
 
 // The top tenth of fleet trips scores this or more.
@@ -56,6 +57,7 @@ export const HabitDetails = ({ trip, habit }) => {
           </>
         )}
       </Card>
+      {habit.key === "glide" ? <GlideNotice carId={trip.carId} /> : null}
       <Card>
         <MetricGrid metrics={buildHabitMetrics(habit, trip, formatter)} />
       </Card>
