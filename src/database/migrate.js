@@ -8,6 +8,7 @@ import { PLACE_TABLES } from "./migrations/version1/placeTables";
 import { REVIEW_TABLES } from "./migrations/version1/reviewTables";
 import { SAMPLE_TABLES } from "./migrations/version1/sampleTables";
 import { TRIP_TABLES } from "./migrations/version1/tripTables";
+import { USAGE_TABLES } from "./migrations/version1/usageTables";
 
 // MIGRATIONS[n] upgrades version n to n + 1. A released entry never changes.
 const MIGRATIONS = [
@@ -15,6 +16,7 @@ const MIGRATIONS = [
     CAR_TABLES,
     PLACE_TABLES,
     TRIP_TABLES,
+    USAGE_TABLES,
     SAMPLE_TABLES,
     REVIEW_TABLES,
     HEALTH_TABLES,

@@ -1,7 +1,8 @@
 import { migrateDatabase } from "../migrate";
 
-// Working state of the trip being recorded, during which no backup is made.
-const TRANSIENT_TABLE_NAMES = ["tripCheckpoints"];
+// Checkpoints exist only during a trip, when no backup is made. Triggers rebuild
+// the usage periods as a restore inserts trips.
+const OMITTED_TABLE_NAMES = ["tripCheckpoints", "usagePeriods"];
 
 /** Returns the names of the app's tables in creation order. */
 const listTableNames = async (database) => {
@@ -14,7 +15,7 @@ const listTableNames = async (database) => {
 
 const listBackupTableNames = async (database) =>
   (await listTableNames(database)).filter(
-    (name) => !TRANSIENT_TABLE_NAMES.includes(name),
+    (name) => !OMITTED_TABLE_NAMES.includes(name),
   );
 
 /** Returns each table of a backup as `{ name, columns: [{ name, type, isNotNull }] }`. */

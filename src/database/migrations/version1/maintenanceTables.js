@@ -53,8 +53,4 @@ CREATE TABLE serviceReminders (
   cycleKey TEXT NOT NULL,
   at INTEGER NOT NULL
 ) STRICT;
-
--- Covers sumTripUsage, which then reads no trip rows.
-CREATE INDEX tripUsageByCar
-  ON trips (carId, startAt, endAt, distanceMi, frictionEnergyKj);
 `;
