@@ -20,6 +20,21 @@ const convertBindParams = (params) =>
       );
 
 /**
+ * iOS binds every number as REAL, while Android and sql.js bind a whole number
+ * as INTEGER. The unary plus removes the affinity of the CAST, since a
+ * parameter has none.
+ */
+const castNumberParams = (sql, params) => {
+  let nextIndex = 0;
+  return sql.replace(/\?(\d*)/g, (placeholder, position) => {
+    const index = position ? Number(position) - 1 : nextIndex++;
+    return typeof params[index] === "number"
+      ? `+CAST(${placeholder} AS REAL)`
+      : placeholder;
+  });
+};
+
+/**
  * Returns an in-memory SQLite database with the async methods of an
  * expo-sqlite handle, loaded from the database file in `bytes` when given.
  */
@@ -34,7 +49,7 @@ export const openSqlJsDatabase = async (bytes) => {
 
   const queryRows = (sql, params = [], maxRowCount = Infinity) => {
     assertOpen();
-    const statement = database.prepare(sql);
+    const statement = database.prepare(castNumberParams(sql, params));
     try {
       statement.bind(convertBindParams(params));
       const rows = [];

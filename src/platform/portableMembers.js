@@ -7,6 +7,11 @@ import { appState } from "./appState";
 import { keepAwake } from "./keepAwake";
 import { speech } from "./speech";
 
+// By default, handles with the same name share one native connection: two
+// ":memory:" handles would be one database, and on Android the garbage
+// collection of a failed start's handle would close that of the retry.
+const DATABASE_OPTIONS = { useNewConnection: true };
+
 /**
  * The platform members that need no hardware, permission or key.
  *
@@ -17,7 +22,7 @@ import { speech } from "./speech";
  * - `hideSplashScreen()` reveals the app once its first screen can be drawn.
  */
 export const portableMembers = {
-  openDatabase: (name) => openDatabaseAsync(name),
+  openDatabase: (name) => openDatabaseAsync(name, DATABASE_OPTIONS),
   keyValueStorage: AsyncStorage,
   createId: () => randomUUID(),
   hideSplashScreen: () => SplashScreen.hide(),

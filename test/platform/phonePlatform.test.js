@@ -1,3 +1,4 @@
+import { openDatabaseAsync } from "expo-sqlite";
 import { defineTask } from "expo-task-manager";
 import { BleManager } from "react-native-ble-plx";
 import { createFakePlatform } from "../../dev/fakes/fakePlatform";
@@ -8,8 +9,9 @@ jest.mock("expo-constants", () => ({
   expoConfig: require("../../app.config")(),
 }));
 jest.mock("expo-sqlite", () => ({
-  openDatabaseAsync:
+  openDatabaseAsync: jest.fn(
     require("../../dev/fakes/sqlJsDatabase").createSqlJsOpener(),
+  ),
 }));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -53,6 +55,14 @@ test("defines the location task without rendering", () => {
   createPhonePlatform();
 
   expect(defineTask).toHaveBeenCalledTimes(1);
+});
+
+test("each database handle has its own native connection", async () => {
+  await createPhonePlatform().openDatabase(":memory:");
+
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith(":memory:", {
+    useNewConnection: true,
+  });
 });
 
 test("the services of a new install start without creating a BleManager", async () => {
