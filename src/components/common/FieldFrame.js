@@ -7,14 +7,11 @@ export const FieldFrame = ({ label, hint, errorMessage, children }) => (
     <AppText variant="label">{label}</AppText>
     {children}
     {errorMessage ? (
-      <AppText
-        variant="secondary"
-        color="errorText"
-        role="alert"
-        aria-live="polite"
-      >
-        {errorMessage}
-      </AppText>
+      <View aria-live="polite">
+        <AppText variant="secondary" color="errorText" role="alert">
+          {errorMessage}
+        </AppText>
+      </View>
     ) : null}
     {hint && !errorMessage ? <AppText variant="caption">{hint}</AppText> : null}
   </View>

@@ -21,6 +21,8 @@ export const LabeledInput = ({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={2}
+          // iOS scrolls a multiline field above the keyboard only if the field does not scroll.
+          scrollEnabled={false}
           placeholderTextColor={palette.secondaryText}
           style={[
             styles.input,
@@ -45,5 +47,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  multiline: { minHeight: 110, maxHeight: 200, textAlignVertical: "top" },
+  multiline: { minHeight: 110, textAlignVertical: "top" },
 });

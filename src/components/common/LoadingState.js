@@ -6,11 +6,9 @@ export const LoadingState = ({ message }) => {
   const palette = usePalette();
   return (
     <View style={styles.container}>
-      <ActivityIndicator
-        size="large"
-        color={palette.primary}
-        aria-label="Loading"
-      />
+      <View accessible aria-label="Loading">
+        <ActivityIndicator size="large" color={palette.primary} />
+      </View>
       {message ? (
         <AppText color="secondaryText" isCentered>
           {message}

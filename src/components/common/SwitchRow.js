@@ -1,4 +1,4 @@
-import { Switch } from "react-native";
+import { StyleSheet, Switch, View } from "react-native";
 import { usePalette } from "../../contexts/PaletteContext";
 import { ListRow } from "./ListRow";
 
@@ -14,14 +14,19 @@ export const SwitchRow = ({ isOn, onChange, ...rowProps }) => {
       accessibilityHint={rowProps.subtitle}
       onPress={() => onChange(!isOn)}
       trailing={
-        <Switch
-          aria-hidden
-          value={isOn}
-          trackColor={{ false: palette.track, true: palette.success }}
-          thumbColor={palette.onFill}
-          style={{ pointerEvents: "none", alignSelf: "center" }}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={isOn}
+            trackColor={{ false: palette.track, true: palette.success }}
+            thumbColor={palette.onFill}
+          />
+        </View>
       }
     />
   );
 };
+
+const styles = StyleSheet.create({
+  // Android ignores pointerEvents on the Switch itself, which would take the tap.
+  indicator: { pointerEvents: "none" },
+});

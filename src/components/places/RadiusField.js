@@ -34,8 +34,8 @@ export const RadiusField = () => {
             onChange(Math.max(radiusM - RADIUS_STEP_M, MIN_PLACE_RADIUS_M))
           }
         />
-        <View style={styles.value}>
-          <AppText variant="section" isCentered aria-live="polite">
+        <View aria-live="polite" style={styles.value}>
+          <AppText variant="section" isCentered>
             {formatter.formatQuantity("radiusM", radiusM)}
           </AppText>
           <ProgressBar progress={radiusM / MAX_PLACE_RADIUS_M} label="Radius" />
