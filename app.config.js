@@ -30,6 +30,7 @@ const listPlugins = ({ androidGoogleMapsApiKey, iosGoogleMapsApiKey }) => [
     {
       modes: ["central"],
       // `true` would limit the location permission to Android 11 and lower.
+      // BLUETOOTH_SCAN still gets the flag, from the manifest of RxAndroidBle.
       neverForLocation: false,
       bluetoothAlwaysPermission: BLUETOOTH_PERMISSION_TEXT,
     },
@@ -82,6 +83,8 @@ module.exports = () => {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: String(calculateBuildNumber()),
       config: { usesNonExemptEncryption: false },
+      // Without this mode, spoken cues are silent behind a navigation app.
+      infoPlist: { UIBackgroundModes: ["audio"] },
     },
     android: {
       package: APPLICATION_ID,

@@ -82,8 +82,9 @@ describe("Android manifest", () => {
 });
 
 describe("iOS project", () => {
-  test("has only the Bluetooth and location background modes", () => {
+  test("has only the audio, Bluetooth and location background modes", () => {
     expect(ios.infoPlist.UIBackgroundModes.sort()).toEqual([
+      "audio",
       "bluetooth-central",
       "location",
     ]);
