@@ -12,7 +12,7 @@ const CONTENT_TYPES = {
 
 /** Exports the dev entry point for the browser and serves it on loopback. Returns `{ url, close }`. */
 export const startPreviewServer = async () => {
-  const outputDirectory = await exportBundles(["dev", "--platform", "web"]);
+  const outputDirectory = await exportBundles(["--platform", "web", "dev"]);
   const server = createServer(async (request, response) => {
     const { pathname } = new URL(request.url, "http://localhost");
     const filePath = path.join(

@@ -21,9 +21,10 @@ export const exportBundles = async (exportArguments) => {
     [
       require.resolve("expo/bin/cli"),
       "export",
-      ...exportArguments,
       "--output-dir",
       outputDirectory,
+      // Expo reads a project directory only from the last argument.
+      ...exportArguments,
     ],
     { env: { ...process.env, ...EXPO_ENVIRONMENT } },
   );
