@@ -2,8 +2,8 @@
  * Records what the app received and showed in a fault drive, independently of
  * its recorder. Each element of `trips` is one period of `isRecording`:
  * `{ startAt, startAppMs, readings, warningCount, hasEndedNormally, wasKilled,
- * hadWriteFailed }`. A reading gains the simulator's time `atMs`, its
- * `vehicleIndex`, and the `linkLossCount` so far.
+ * hadWriteFailed }`. Its readings are those with a speed. A reading gains the
+ * simulator's time `atMs`, its `vehicleIndex`, and the `linkLossCount` so far.
  */
 export const createDriveObserver = (clock) => {
   const trips = [];
@@ -47,10 +47,10 @@ export const createDriveObserver = (clock) => {
     const atMs = clock.getMonotonicMs();
     const reading = { ...appReading, atMs, vehicleIndex, linkLossCount };
     readings.push(reading);
-    if (reading.status !== "ok") return;
+    if (!Number.isFinite(reading.values.speedKmh)) return;
     openTrip?.readings.push(reading);
     setCondition("linkLost", false);
-    conditionStartsMs.noReading = atMs;
+    conditionStartsMs.noSpeed = atMs;
   };
 
   const closeTrip = ({ wasKilled = false, isIgnitionOff = false }) => {

@@ -5,7 +5,7 @@ import { VEHICLE_FINGERPRINTS } from "./faultEnvironment";
 const DETECTION_MS_BY_CONDITION = {
   linkLost: 0,
   writeFailed: 0,
-  noReading: 6001,
+  noSpeed: 6001,
   locationRevoked: 4000,
 };
 

@@ -6,11 +6,11 @@ import {
 } from "../../trips/tripTotals";
 import { createGlideCue } from "../cues/glideCue";
 import { createHardBrakeDetector } from "../cues/hardBrakeDetector";
+import { createDelayDetector } from "./delayDetector";
 import { UNKNOWN_SIGNALS } from "./sampleAssembler";
-import { createSpeedFreshnessCheck } from "./speedFreshness";
 import { createStopSummaryTracker } from "./stopSummary";
 
-// The interval above which the totals count a gap.
+// The interval between speed readings above which the totals count a gap.
 const GAP_TIMEOUT_MS = 5000;
 export const NO_DATA_TIMEOUT_MS = 10 * MS_PER_MINUTE;
 const IDLE_TIMEOUT_MS = 10 * MS_PER_MINUTE;
@@ -23,17 +23,19 @@ export const createActiveTrip = ({ profile, startMs }) => {
   const hardBrakeDetector = createHardBrakeDetector(profile);
   const glideCue = createGlideCue(profile);
   const updateStopSummary = createStopSummaryTracker();
-  const checkSpeedFreshness = createSpeedFreshnessCheck();
+  const isSpeedDelayed = createDelayDetector();
   let totals = createTripTotals();
   let cue = null;
   let stopSummary = null;
   let isLinkLost = false;
-  let lastDataT = 0;
   let lastSpeedT = 0;
   let idleStartT = null;
   let endT = null;
 
   const getT = (nowMs) => Math.round(nowMs - startMs);
+
+  const isInGap = (nowMs) =>
+    isLinkLost || getT(nowMs) - lastSpeedT > GAP_TIMEOUT_MS;
 
   const buildSample = ({ nowMs, signals, fix }, { isGap, isSpeedFresh }) => ({
     ...(isGap ? UNKNOWN_SIGNALS : signals),
@@ -46,8 +48,10 @@ export const createActiveTrip = ({ profile, startMs }) => {
   });
 
   // One detection both shows the warning and counts it, so the two always agree.
-  const evaluateCues = (sample) => {
-    const { isWarning, hardBrakeEvent } = hardBrakeDetector.update(sample);
+  const evaluateCues = (sample, isDelayed) => {
+    const { isWarning, hardBrakeEvent } = hardBrakeDetector.update(
+      isDelayed ? { ...sample, isSpeedFresh: false } : sample,
+    );
     const glide = glideCue.update(sample) ? "glide" : null;
     cue = isWarning ? "hardBrake" : glide;
     return hardBrakeEvent ? { ...sample, hardBrakeEvent } : sample;
@@ -65,26 +69,27 @@ export const createActiveTrip = ({ profile, startMs }) => {
   /** Returns the sample at `snapshot`. `reading` is null when only time or the position changed. */
   const update = (snapshot, reading) => {
     const t = getT(snapshot.nowMs);
-    const hasCarData = reading?.status === "ok";
-    const isSpeedFresh = reading !== null && checkSpeedFreshness(reading);
-    if (hasCarData) {
+    const isSpeedFresh = Number.isFinite(reading?.values.speedKmh);
+    if (isSpeedFresh) {
       isLinkLost = false;
-      lastDataT = t;
+      lastSpeedT = t;
     }
-    if (Number.isFinite(reading?.values.speedKmh)) lastSpeedT = t;
-    const isGap = isLinkLost || t - lastDataT > GAP_TIMEOUT_MS;
-    const sample = evaluateCues(buildSample(snapshot, { isGap, isSpeedFresh }));
+    const sample = evaluateCues(
+      buildSample(snapshot, { isGap: isInGap(snapshot.nowMs), isSpeedFresh }),
+      reading !== null && isSpeedDelayed(reading),
+    );
     // Silence on a working link may be ignition-off, which is no gap. The
     // totals count it from the interval if data resumes.
-    if (hasCarData || isLinkLost)
+    if (isSpeedFresh || isLinkLost) {
       totals = addSampleToTotals(totals, sample, profile);
+    }
     trackStops(sample, snapshot.motion);
     return sample;
   };
 
   /** Returns "noData" or "idle" when the trip is over at `nowMs`, else null. */
   const getTimeoutReason = (nowMs) => {
-    if (getT(nowMs) - lastDataT >= NO_DATA_TIMEOUT_MS) return "noData";
+    if (getT(nowMs) - lastSpeedT >= NO_DATA_TIMEOUT_MS) return "noData";
     const isIdle =
       idleStartT !== null && lastSpeedT - idleStartT >= IDLE_TIMEOUT_MS;
     return isIdle ? "idle" : null;
@@ -109,12 +114,11 @@ export const createActiveTrip = ({ profile, startMs }) => {
     },
     getTimeoutReason,
     getLiveState,
-    lacksCarData: (nowMs) =>
-      isLinkLost || getT(nowMs) - lastSpeedT > GAP_TIMEOUT_MS,
-    /** Without this call, the trip ends at its last car data. */
+    isInGap,
+    /** Without this call, the trip ends at its last speed reading. */
     setEndTime: (endMs) => {
       endT = getT(endMs);
     },
-    getProgress: () => ({ totals, endT: endT ?? lastDataT }),
+    getProgress: () => ({ totals, endT: endT ?? lastSpeedT }),
   };
 };

@@ -22,7 +22,7 @@ export const createTripRecorder = ({
   let car = null;
   let isCarAttached = false;
   let assembler = createSampleAssembler();
-  let lastDataMs = -Infinity;
+  let lastSpeedMs = -Infinity;
   let trip = null;
   let tripWriter = null;
   // False from End or an idle timeout until the next ignition-on or Start.
@@ -39,7 +39,7 @@ export const createTripRecorder = ({
   const getImpairment = ({ nowMs, motion }) => {
     if (tripStorage?.hasFailedWrite()) return "storageFailed";
     if (trip === null) return null;
-    if (trip.lacksCarData(nowMs)) return "noCarData";
+    if (trip.isInGap(nowMs)) return "noCarData";
     return location?.isUnavailable(motion) ? "locationUnavailable" : null;
   };
 
@@ -91,8 +91,8 @@ export const createTripRecorder = ({
     const timeoutReason = trip?.getTimeoutReason(clock.getMonotonicMs());
     if (timeoutReason) finishTrip(timeoutReason);
     const snapshot = takeSnapshot();
-    if (isCarAttached && reading?.status === "ok") {
-      lastDataMs = snapshot.nowMs;
+    if (isCarAttached && Number.isFinite(reading?.values.speedKmh)) {
+      lastSpeedMs = snapshot.nowMs;
       const shouldStart =
         shouldStartWhileStopped || snapshot.signals.speedKmh > 0;
       if (trip === null && shouldStart) beginTrip(snapshot.nowMs);
@@ -107,7 +107,7 @@ export const createTripRecorder = ({
     if (trip !== null && isOtherCar) finishTrip("carChanged");
     // The ignition may have been switched off and on while disconnected.
     const wasLongAbsent =
-      clock.getMonotonicMs() - lastDataMs >= NO_DATA_TIMEOUT_MS;
+      clock.getMonotonicMs() - lastSpeedMs >= NO_DATA_TIMEOUT_MS;
     shouldStartWhileStopped ||= isOtherCar || wasLongAbsent;
     if (isOtherCar) assembler = createSampleAssembler();
     car = connectedCar;

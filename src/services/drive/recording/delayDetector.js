@@ -4,25 +4,24 @@ const MAX_EXTRA_DELAY_MS = 250;
 const SMOOTHING_FACTOR = 0.05;
 
 /**
- * Returns `isSpeedFresh(reading)`, to be called with every reading. A speed
- * whose reply took unusually long was measured well before its timestamp, so
- * it counts for distance but not for acceleration or braking.
+ * Returns `isSpeedDelayed(reading)`, to be called with every reading. It is
+ * true for a speed whose reply took unusually long, and which was therefore
+ * measured well before its timestamp.
  */
-export const createSpeedFreshnessCheck = () => {
+export const createDelayDetector = () => {
   let previousReadingMs = null;
   let meanRoundTripMs = null;
 
   return ({ monotonicMs, values }) => {
-    const roundTripMs =
-      previousReadingMs === null ? null : monotonicMs - previousReadingMs;
+    const requestMs = previousReadingMs;
     previousReadingMs = monotonicMs;
-    if (!Number.isFinite(values.speedKmh)) return false;
-    if (roundTripMs === null) return true;
+    if (requestMs === null || !Number.isFinite(values.speedKmh)) return false;
+    const roundTripMs = monotonicMs - requestMs;
     meanRoundTripMs ??= roundTripMs;
     const extraDelayMs = roundTripMs - meanRoundTripMs;
     // Capped, so that one outage does not raise the mean.
     meanRoundTripMs +=
       SMOOTHING_FACTOR * Math.min(extraDelayMs, MAX_EXTRA_DELAY_MS);
-    return extraDelayMs <= MAX_EXTRA_DELAY_MS;
+    return extraDelayMs > MAX_EXTRA_DELAY_MS;
   };
 };
