@@ -1,5 +1,5 @@
 import { BatteryHealthView } from "../components/car/BatteryHealthView";
-import { SelectedCarView } from "../components/car/SelectedCarView";
+import { SelectedCarView } from "../components/common/SelectedCarView";
 import { StackScreen } from "../components/common/StackScreen";
 
 export const BatteryHealthScreen = () => (

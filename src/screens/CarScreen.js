@@ -1,5 +1,5 @@
 import { CarOverviewView } from "../components/car/CarOverviewView";
-import { SelectedCarView } from "../components/car/SelectedCarView";
+import { SelectedCarView } from "../components/common/SelectedCarView";
 import { TabScreen } from "../components/common/TabScreen";
 
 export const CarScreen = () => (

@@ -1,5 +1,5 @@
 import { ConditionView } from "../components/car/ConditionView";
-import { SelectedCarView } from "../components/car/SelectedCarView";
+import { SelectedCarView } from "../components/common/SelectedCarView";
 import { StackScreen } from "../components/common/StackScreen";
 
 export const ConditionScreen = () => (

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { NoCarState } from "../components/common/NoCarState";
-import { QueryView } from "../components/common/QueryView";
+import { SelectedCarView } from "../components/common/SelectedCarView";
 import { TabScreen } from "../components/common/TabScreen";
 import { CarCosts } from "../components/costs/CarCosts";
 import { ExpenseFormModal } from "../components/costs/ExpenseFormModal";
@@ -12,19 +12,17 @@ export const CostsScreen = () => {
 
   return (
     <TabScreen title="Costs" isScrollable={!carQuery.data}>
-      <QueryView query={carQuery}>
-        {(car) =>
-          car ? (
-            <CarCosts carId={car.id} onOpenExpense={setEditedExpense} />
-          ) : (
-            <NoCarState
-              icon="wallet-outline"
-              title="See what your car really costs"
-              message="Connect your adapter to add your car. Then keep fuel, insurance, service and tax in one place."
-            />
-          )
+      <SelectedCarView
+        fallback={
+          <NoCarState
+            icon="wallet-outline"
+            title="See what your car really costs"
+            message="Connect your adapter to add your car. Then keep fuel, insurance, service and tax in one place."
+          />
         }
-      </QueryView>
+      >
+        {(car) => <CarCosts carId={car.id} onOpenExpense={setEditedExpense} />}
+      </SelectedCarView>
       {editedExpense ? (
         <ExpenseFormModal
           expense={editedExpense}

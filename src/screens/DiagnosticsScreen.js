@@ -1,5 +1,5 @@
 import { DiagnosticsView } from "../components/car/DiagnosticsView";
-import { SelectedCarView } from "../components/car/SelectedCarView";
+import { SelectedCarView } from "../components/common/SelectedCarView";
 import { StackScreen } from "../components/common/StackScreen";
 
 export const DiagnosticsScreen = () => (

@@ -1,4 +1,4 @@
-import { ChoiceChips } from "../components/common/ChoiceChips";
+import { SegmentedControl } from "../components/common/SegmentedControl";
 import { StackScreen } from "../components/common/StackScreen";
 import { HabitDetails } from "../components/trips/HabitDetails";
 import { TripQueryView } from "../components/trips/TripQueryView";
@@ -17,7 +17,7 @@ export const TripHabitScreen = ({ navigation, route }) => {
 
   return (
     <StackScreen title="Score details">
-      <ChoiceChips
+      <SegmentedControl
         label="Habit"
         options={HABIT_OPTIONS}
         value={habitKey}

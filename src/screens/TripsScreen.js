@@ -1,4 +1,4 @@
-import { QueryView } from "../components/common/QueryView";
+import { SelectedCarView } from "../components/common/SelectedCarView";
 import { TabScreen } from "../components/common/TabScreen";
 import { NoTripsState } from "../components/trips/NoTripsState";
 import { TripList } from "../components/trips/TripList";
@@ -9,11 +9,9 @@ export const TripsScreen = () => {
 
   return (
     <TabScreen title="Trips" isScrollable={!carQuery.data}>
-      <QueryView query={carQuery}>
-        {(car) =>
-          car ? <TripList key={car.id} carId={car.id} /> : <NoTripsState />
-        }
-      </QueryView>
+      <SelectedCarView fallback={<NoTripsState />}>
+        {(car) => <TripList carId={car.id} />}
+      </SelectedCarView>
     </TabScreen>
   );
 };

@@ -1,4 +1,4 @@
-import { SelectedCarView } from "../components/car/SelectedCarView";
+import { SelectedCarView } from "../components/common/SelectedCarView";
 import { StackScreen } from "../components/common/StackScreen";
 import { WearPartView } from "../components/maintenance/WearPartView";
 

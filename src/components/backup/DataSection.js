@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { ACTION_FAILED_MESSAGE } from "../../constants/messages";
 import { useDataTask } from "../../hooks/useDataTask";
 import { useDriveState } from "../../hooks/useDriveState";
@@ -13,10 +12,9 @@ import { pickBackup } from "../../services/backup/backupRestore";
 import { TRIP_IN_PROGRESS_MESSAGE } from "../../services/backup/exclusiveAccess";
 import { getUserMessage } from "../../utils/userError";
 import { AppText } from "../common/AppText";
-import { Button } from "../common/Button";
+import { ButtonPair } from "../common/ButtonPair";
 import { ListRow } from "../common/ListRow";
 import { Notice } from "../common/Notice";
-import { Row } from "../common/Row";
 import { SectionHeader } from "../common/SectionHeader";
 import { DeleteAllModal } from "./DeleteAllModal";
 import { RestoreModal } from "./RestoreModal";
@@ -64,24 +62,19 @@ export const DataSection = () => {
         ) : null}
         <TaskProgress task={backupTask} label="Backing up" />
         <TaskProgress task={pickTask} label="Checking the file" />
-        <Row style={styles.buttons}>
-          <Button
-            variant="outline"
-            label="Back up"
-            icon="tray-arrow-up"
-            isDisabled={isDisabled}
-            onPress={() => startTask(backupTask)}
-            style={styles.button}
-          />
-          <Button
-            variant="outline"
-            label="Restore"
-            icon="tray-arrow-down"
-            isDisabled={isDisabled}
-            onPress={() => startTask(pickTask)}
-            style={styles.button}
-          />
-        </Row>
+        <ButtonPair
+          isDisabled={isDisabled}
+          left={{
+            label: "Back up",
+            icon: "tray-arrow-up",
+            onPress: () => startTask(backupTask),
+          }}
+          right={{
+            label: "Restore",
+            icon: "tray-arrow-down",
+            onPress: () => startTask(pickTask),
+          }}
+        />
       </ListRow>
       <ListRow
         icon="trash-can-outline"
@@ -99,8 +92,3 @@ export const DataSection = () => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  buttons: { flexWrap: "wrap" },
-  button: { flexGrow: 1 },
-});

@@ -5,9 +5,9 @@ import {
   listCurrentConditions,
 } from "../../services/health/condition";
 import { MS_PER_DAY } from "../../utils/units";
-import { ChoiceChips } from "../common/ChoiceChips";
 import { ListRow } from "../common/ListRow";
 import { QueryView } from "../common/QueryView";
+import { SegmentedControl } from "../common/SegmentedControl";
 import { NOT_REPORTED_TEXT } from "./carText";
 import { ConditionCard } from "./ConditionCard";
 import { CONDITION_KINDS } from "./conditionText";
@@ -58,7 +58,7 @@ export const ConditionView = ({ car }) => {
       {(conditions) => (
         <>
           {conditions.length > 0 ? (
-            <ChoiceChips
+            <SegmentedControl
               label="Period"
               options={PERIOD_OPTIONS}
               value={periodMs}

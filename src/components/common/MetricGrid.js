@@ -1,23 +1,17 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 
-/** Shows `metrics` of `{ label, value, color }` in equal columns, usually inside a Card. */
-export const MetricGrid = ({
-  metrics,
-  columnCount = 2,
-  valueVariant = "section",
-}) => (
+/** Shows `metrics` of `{ label, value }` in two columns, usually inside a Card. */
+export const MetricGrid = ({ metrics }) => (
   <View style={styles.grid}>
-    {metrics.map(({ label, value, color }) => (
+    {metrics.map(({ label, value }) => (
       <View
         key={label}
         accessible
         aria-label={`${label}: ${value}`}
-        style={[styles.cell, { width: `${100 / columnCount}%` }]}
+        style={styles.cell}
       >
-        <AppText variant={valueVariant} color={color}>
-          {value}
-        </AppText>
+        <AppText variant="section">{value}</AppText>
         <AppText variant="secondary">{label}</AppText>
       </View>
     ))}
@@ -31,6 +25,5 @@ const styles = StyleSheet.create({
     rowGap: 16,
     alignSelf: "stretch",
   },
-  // The negative margin keeps a rounded-up third of the width from wrapping.
-  cell: { paddingRight: 8, marginRight: -1 },
+  cell: { width: "50%", paddingRight: 8 },
 });

@@ -1,10 +1,8 @@
-import { StyleSheet } from "react-native";
 import { useDataMutation } from "../../hooks/useDataMutation";
 import { usePermission } from "../../hooks/usePermission";
 import { usePreference } from "../../hooks/usePreference";
-import { Button } from "./Button";
+import { ButtonPair } from "./ButtonPair";
 import { ListRow } from "./ListRow";
-import { Row } from "./Row";
 
 /** Asks for the notification permission, with the reason, until the user has answered once. */
 export const NotificationPromptCard = () => {
@@ -22,25 +20,16 @@ export const NotificationPromptCard = () => {
     <ListRow
       icon="bell-outline"
       title="Get reminders?"
-      subtitle="Feathermile can tell you when a service is coming up and when your Sunday review is ready. Nothing else."
+      subtitle="Only for services coming due and your Sunday review."
     >
-      <Row>
-        <Button
-          variant="outline"
-          label="Not now"
-          style={styles.button}
-          onPress={() => saveAnswer.mutate(false)}
-        />
-        <Button
-          label="Turn on"
-          style={styles.button}
-          onPress={() => saveAnswer.mutate(true)}
-        />
-      </Row>
+      <ButtonPair
+        left={{ label: "Not now", onPress: () => saveAnswer.mutate(false) }}
+        right={{
+          label: "Turn on",
+          variant: "filled",
+          onPress: () => saveAnswer.mutate(true),
+        }}
+      />
     </ListRow>
   );
 };
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

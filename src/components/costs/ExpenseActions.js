@@ -1,32 +1,23 @@
-import { StyleSheet } from "react-native";
 import { useDataMutation } from "../../hooks/useDataMutation";
 import { exportExpenses } from "../../services/costs/expenseExport";
-import { Button } from "../common/Button";
-import { Row } from "../common/Row";
+import { ButtonPair } from "../common/ButtonPair";
 
 export const ExpenseActions = ({ onAddExpense }) => {
   const csvExport = useDataMutation(exportExpenses);
   return (
-    <Row style={styles.row}>
-      <Button
-        label="Add expense"
-        icon="plus"
-        onPress={onAddExpense}
-        style={styles.button}
-      />
-      <Button
-        variant="outline"
-        label="Export CSV"
-        icon="export-variant"
-        isLoading={csvExport.isPending}
-        onPress={csvExport.mutate}
-        style={styles.button}
-      />
-    </Row>
+    <ButtonPair
+      left={{
+        label: "Add expense",
+        icon: "plus",
+        variant: "filled",
+        onPress: onAddExpense,
+      }}
+      right={{
+        label: "Export CSV",
+        icon: "export-variant",
+        isLoading: csvExport.isPending,
+        onPress: csvExport.mutate,
+      }}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  row: { flexWrap: "wrap" },
-  button: { flexGrow: 1 },
-});

@@ -3,10 +3,10 @@ import { useCars } from "../../hooks/useSelectedCar";
 import { listSupportedModels } from "../../services/vehicle/modelTable";
 import { MAKE_LABELS } from "../../utils/carNames";
 import { CarRow } from "../common/CarRow";
-import { ChoiceChips } from "../common/ChoiceChips";
 import { ListRow } from "../common/ListRow";
 import { Notice } from "../common/Notice";
 import { SectionHeader } from "../common/SectionHeader";
+import { SegmentedControl } from "../common/SegmentedControl";
 
 const MAKE_OPTIONS = Object.entries(MAKE_LABELS).map(([value, label]) => ({
   value,
@@ -35,7 +35,7 @@ export const ModelPicker = ({ identification, onSelectModel, onSelectCar }) => {
         <CarRow key={car.id} car={car} onPress={() => onSelectCar(car.id)} />
       ))}
       <SectionHeader title="Choose the model" />
-      <ChoiceChips
+      <SegmentedControl
         label="Make"
         options={MAKE_OPTIONS}
         value={make}

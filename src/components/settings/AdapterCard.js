@@ -1,14 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { useDriveState } from "../../hooks/useDriveState";
 import { usePreference } from "../../hooks/usePreference";
 import { useSelectedCar } from "../../hooks/useSelectedCar";
 import { useUpdatePreferences } from "../../hooks/useUpdatePreferences";
-import { Button } from "../common/Button";
+import { ButtonPair } from "../common/ButtonPair";
 import { ConfirmModal } from "../common/ConfirmModal";
 import { ListRow } from "../common/ListRow";
-import { Row } from "../common/Row";
 import { AdapterLimitsNotice } from "../pairing/AdapterLimitsNotice";
 
 export const AdapterCard = () => {
@@ -42,23 +40,15 @@ export const AdapterCard = () => {
       }
     >
       <AdapterLimitsNotice capabilities={car?.capabilities} />
-      <Row>
-        <Button
-          variant="outline"
-          label="Change"
-          isDisabled={isRecording}
-          style={styles.button}
-          onPress={handlePair}
-        />
-        <Button
-          variant="outline"
-          tone="error"
-          label="Forget"
-          isDisabled={isRecording}
-          style={styles.button}
-          onPress={() => setIsConfirming(true)}
-        />
-      </Row>
+      <ButtonPair
+        isDisabled={isRecording}
+        left={{ label: "Change", onPress: handlePair }}
+        right={{
+          label: "Forget",
+          tone: "error",
+          onPress: () => setIsConfirming(true),
+        }}
+      />
       {isConfirming ? (
         <ConfirmModal
           title="Forget this adapter?"
@@ -71,7 +61,3 @@ export const AdapterCard = () => {
     </ListRow>
   );
 };
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

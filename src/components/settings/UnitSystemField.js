@@ -1,7 +1,7 @@
 import { usePreference } from "../../hooks/usePreference";
 import { useUpdatePreferences } from "../../hooks/useUpdatePreferences";
-import { ChoiceChips } from "../common/ChoiceChips";
 import { FieldFrame } from "../common/FieldFrame";
+import { SegmentedControl } from "../common/SegmentedControl";
 
 const UNIT_SYSTEM_OPTIONS = [
   { value: "us", label: "US", hint: "Miles, gallons, MPG and °F" },
@@ -22,7 +22,7 @@ export const UnitSystemField = () => {
 
   return (
     <FieldFrame label="Units" hint={hint}>
-      <ChoiceChips
+      <SegmentedControl
         label="Units"
         options={UNIT_SYSTEM_OPTIONS}
         value={unitSystem}

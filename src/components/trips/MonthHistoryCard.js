@@ -3,7 +3,7 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { formatCalendarDate } from "../../utils/calendarDates";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
-import { ChoiceChips } from "../common/ChoiceChips";
+import { SegmentedControl } from "../common/SegmentedControl";
 import { TrendChart } from "../common/TrendChart";
 
 const MEASURES = [
@@ -30,7 +30,7 @@ export const MonthHistoryCard = ({ history }) => {
 
   return (
     <Card>
-      <ChoiceChips
+      <SegmentedControl
         label="Chart"
         options={MEASURES}
         value={field}

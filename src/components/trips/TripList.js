@@ -1,8 +1,5 @@
-import { FlatList } from "react-native";
-import { useContentStyle } from "../../hooks/useContentStyle";
 import { useTripMonths } from "../../hooks/useTrips";
-import { LoadingState } from "../common/LoadingState";
-import { Notice } from "../common/Notice";
+import { PagedList } from "../common/PagedList";
 import { QueryView } from "../common/QueryView";
 import { PlacesLink } from "../places/PlacesLink";
 import { MonthHeader } from "./MonthHeader";
@@ -20,39 +17,18 @@ const renderItem = ({ item: { month, trip } }) =>
   month ? <MonthHeader {...month} /> : <TripRow trip={trip} />;
 
 export const TripList = ({ carId }) => {
-  const contentStyle = useContentStyle();
   const monthsQuery = useTripMonths(carId);
-  const { hasNextPage, isFetchNextPageError } = monthsQuery;
-
-  // Cancelling a running refetch would leave the loaded pages stale.
-  const loadNextPage = () =>
-    monthsQuery.fetchNextPage({ cancelRefetch: false });
-
-  const footer = isFetchNextPageError ? (
-    <Notice
-      tone="error"
-      message="Couldn’t load earlier trips."
-      actionLabel="Try again"
-      onAction={loadNextPage}
-    />
-  ) : (
-    <LoadingState />
-  );
 
   return (
     <QueryView query={monthsQuery}>
       {(months) => (
-        <FlatList
+        <PagedList
+          query={monthsQuery}
           testID="trip-list"
           data={flattenMonths(months)}
           renderItem={renderItem}
           ListHeaderComponent={months.length > 0 ? <PlacesLink /> : null}
           ListEmptyComponent={<NoTripsState />}
-          ListFooterComponent={hasNextPage ? footer : null}
-          onEndReached={
-            hasNextPage && !isFetchNextPageError ? loadNextPage : null
-          }
-          contentContainerStyle={contentStyle}
         />
       )}
     </QueryView>
