@@ -84,7 +84,11 @@ export const createVirtualClock = ({
     startTimeout,
     advance,
     runUntilSettled,
-    /** Shifts the wall time by `offsetMs`. Monotonic time and timers are unaffected. */
+    /**
+     * Shifts the wall time by `offsetMs`. Monotonic time and timers are unaffected,
+     * because the simulated car runs on them. createPausableClock adds the phone's
+     * view, in which a forward jump counts as sleep.
+     */
     jumpWallTime: (offsetMs) => {
       wallOffsetMs += offsetMs;
     },

@@ -1,3 +1,5 @@
+import { createVirtualClock } from "../../dev/fakes/virtualClock";
+import { createPausableClock } from "../../dev/faults/pausableClock";
 import { createClock } from "../../src/platform/clock";
 
 const HOUR_MS = 3_600_000;
@@ -21,6 +23,20 @@ test.each([
 
   expect(clock.getMonotonicMs()).toBe(expectedMs);
 });
+
+test.each([HOUR_MS, -HOUR_MS])(
+  "the clock of the fault drives agrees on a wall clock jump of %i ms",
+  (offsetMs) => {
+    setSystemClocks({ wallMs: 0, uptimeMs: 0 });
+    const clock = createClock();
+    const faultClock = createPausableClock(createVirtualClock());
+
+    setSystemClocks({ wallMs: offsetMs, uptimeMs: 0 });
+    faultClock.jumpWallTime(offsetMs);
+
+    expect(faultClock.getMonotonicMs()).toBe(clock.getMonotonicMs());
+  },
+);
 
 test("getMonotonicMs accumulates sleeps shorter than the jitter limit", () => {
   setSystemClocks({ wallMs: 0, uptimeMs: 0 });
