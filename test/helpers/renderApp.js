@@ -4,13 +4,18 @@ import { App } from "../../src/App";
 import { getAppServices } from "../../src/services/appServices";
 import { createTestServices } from "./testDatabase";
 
-// The last delay outlasts the 32 ms timer that the tab navigator starts when a tab opens.
-const SETTLE_DELAYS_MS = [0, 0, 0, 40];
+// Lists, tabs and toasts update state from timers. Faked, they fire only inside `act`.
+jest.useFakeTimers({
+  doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+});
+
+const FLUSH_ROUND_COUNT = 4;
+const FLUSH_INTERVAL_MS = 20;
 
 /** Lets queries, and the queries that their results mount, finish inside `act`. */
 export const flushUpdates = async () => {
-  for (const delayMs of SETTLE_DELAYS_MS) {
-    await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+  for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(FLUSH_INTERVAL_MS));
   }
 };
 
