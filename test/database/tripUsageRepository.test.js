@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { sum } from "simple-statistics";
 import { deleteCar, insertCar } from "../../src/database/carRepository";
 import { USAGE_PERIOD_MS } from "../../src/database/migrations/version1/usageTables";
