@@ -43,7 +43,6 @@ export const ConfirmDialog = ({
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           <AppText variant="section" role="heading" isCentered>
@@ -85,7 +84,5 @@ const styles = StyleSheet.create({
     paddingBottom: 16,
   },
   dialog: { flexShrink: 1, borderRadius: RADII.tile, borderWidth: 1 },
-  // With its default flexGrow, Yoga stretches a ScrollView and its parent to the screen height.
-  scrollView: { flexGrow: 0 },
   content: { gap: 12, padding: 24 },
 });

@@ -45,7 +45,6 @@ export const SheetModal = ({ title, onClose, footer, overlay, children }) => {
         </Row>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           {children}
@@ -70,8 +69,6 @@ const styles = StyleSheet.create({
     paddingRight: 18,
   },
   title: { flex: 1 },
-  // With its default flexGrow, Yoga stretches a ScrollView and its parent to the screen height.
-  scrollView: { flexGrow: 0 },
   content: {
     gap: 16,
     paddingHorizontal: SHEET_PADDING,
