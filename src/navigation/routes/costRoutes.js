@@ -1,3 +1,0 @@
-import { MonthlyCostsScreen } from "../../screens/MonthlyCostsScreen";
-
-export const COST_ROUTES = { MonthlyCosts: MonthlyCostsScreen };

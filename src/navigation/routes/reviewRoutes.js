@@ -1,7 +1,0 @@
-import { ReviewHistoryScreen } from "../../screens/ReviewHistoryScreen";
-import { WeeklyReviewScreen } from "../../screens/WeeklyReviewScreen";
-
-export const REVIEW_ROUTES = {
-  WeeklyReview: WeeklyReviewScreen,
-  ReviewHistory: ReviewHistoryScreen,
-};
