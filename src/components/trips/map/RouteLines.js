@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import Svg, { Path, Polyline } from "react-native-svg";
 import { usePalette } from "../../../contexts/PaletteContext";
 import { buildRouteSegments } from "../../../services/trips/mapFeatures";
@@ -28,23 +29,25 @@ export const RouteLines = ({ routePoints, size, projectPosition }) => {
       .join(" ");
 
   return (
-    <Svg {...size} role="img" aria-label="Drawing of the route">
-      <Path d={buildGridPath(size)} stroke={palette.track} strokeWidth={1} />
-      <Polyline
-        {...LINE_PROPS}
-        points={formatPoints(routePoints)}
-        stroke={palette.card}
-        strokeWidth={OUTLINE_WIDTH}
-      />
-      {buildRouteSegments(routePoints).map(({ engineOn, points }, index) => (
+    <View accessible role="img" aria-label="Drawing of the route">
+      <Svg {...size}>
+        <Path d={buildGridPath(size)} stroke={palette.track} strokeWidth={1} />
         <Polyline
-          key={index}
           {...LINE_PROPS}
-          points={formatPoints(points)}
-          stroke={palette[getRouteStyle(engineOn).tone]}
-          strokeWidth={getRouteStyle(engineOn).width}
+          points={formatPoints(routePoints)}
+          stroke={palette.card}
+          strokeWidth={OUTLINE_WIDTH}
         />
-      ))}
-    </Svg>
+        {buildRouteSegments(routePoints).map(({ engineOn, points }, index) => (
+          <Polyline
+            key={index}
+            {...LINE_PROPS}
+            points={formatPoints(points)}
+            stroke={palette[getRouteStyle(engineOn).tone]}
+            strokeWidth={getRouteStyle(engineOn).width}
+          />
+        ))}
+      </Svg>
+    </View>
   );
 };
