@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useServices } from "../contexts/ServicesContext";
+import { getTripBatteryReading } from "../database/batteryReadingRepository";
 import { loadMonthReport, loadTripPage } from "../services/trips/monthlyTotals";
 import { loadTripDetail } from "../services/trips/tripDetail";
 import { useDataQuery } from "./useDataQuery";
@@ -30,4 +31,9 @@ export const useMonthReport = ({ carId, monthStart }) =>
 export const useTripDetail = (tripId) =>
   useDataQuery(["tripDetail", tripId], ({ database }) =>
     loadTripDetail(database, tripId),
+  );
+
+export const useTripBatteryReading = (tripId) =>
+  useDataQuery(["tripBatteryReading", tripId], ({ database }) =>
+    getTripBatteryReading(database, tripId),
   );

@@ -33,18 +33,20 @@ export const OnboardingScreen = ({ navigation }) => {
       <ScrollView contentContainerStyle={styles.content}>
         <AppIdentity caption="Hybrid driving coach" />
         <AppText isCentered style={styles.pitch}>
-          Burn less gas and know your car’s health and costs. No account, no
-          ads, and your data stays on your phone.
+          Burn less gas. No account, no ads, and your data stays on your phone.
         </AppText>
         <ListRow
           icon="car-hatchback"
           tone="success"
           title="Toyota and Lexus hybrids"
-          subtitle="Prius, Camry, Corolla, RAV4, ES, NX, RX and more. Not plug-ins."
+          subtitle="See all models. No plug-ins."
           onPress={() => navigation.navigate("CompatibleCars")}
         />
         <PermissionRow name="bluetooth" />
         <PermissionRow name="location" />
+        <AppText variant="caption" isCentered>
+          {INDEPENDENCE_MESSAGE}
+        </AppText>
       </ScrollView>
       <View style={[styles.sheet, sheetStyle]}>
         <Button
@@ -56,9 +58,6 @@ export const OnboardingScreen = ({ navigation }) => {
           label="No adapter"
           onPress={() => completeOnboarding("AdapterGuide")}
         />
-        <AppText variant="caption" isCentered maxFontSizeMultiplier={1.3}>
-          {INDEPENDENCE_MESSAGE}
-        </AppText>
       </View>
     </ScreenFrame>
   );

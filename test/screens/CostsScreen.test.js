@@ -22,6 +22,11 @@ const openCosts = async (records, preferenceValues = {}) => {
   await openTab("Costs");
 };
 
+const openExpenses = async (expenses) => {
+  await openCosts({ expenses });
+  await pressByRole("radio", "Expenses");
+};
+
 test("shows a new annual premium of 1,200 as 100 a month and 1,200 in the forecast", async () => {
   await openCosts();
   await pressButton("Add expense");
@@ -46,7 +51,7 @@ test("shows an error and keeps the text when the amount is not a number", async 
 });
 
 test("edits an expense", async () => {
-  await openCosts({ expenses: [CAR_WASH] });
+  await openExpenses([CAR_WASH]);
   await pressButton(/Car wash/);
   await enterText("Amount", "16.50");
 
@@ -58,7 +63,7 @@ test("edits an expense", async () => {
 });
 
 test("deletes an expense after confirmation", async () => {
-  await openCosts({ expenses: [CAR_WASH] });
+  await openExpenses([CAR_WASH]);
   await pressButton(/Car wash/);
   await pressButton("Delete expense");
 
@@ -68,9 +73,7 @@ test("deletes an expense after confirmation", async () => {
 });
 
 test("filters the expenses by category", async () => {
-  await openCosts({
-    expenses: [CAR_WASH, { category: "tax", note: "Registration" }],
-  });
+  await openExpenses([CAR_WASH, { category: "tax", note: "Registration" }]);
 
   await pressByRole("radio", "Tax");
 
@@ -79,7 +82,7 @@ test("filters the expenses by category", async () => {
 });
 
 test("loads the expenses after the first 30 at the end of the list", async () => {
-  await openCosts({ expenses: Array(31).fill(CAR_WASH) });
+  await openExpenses(Array(31).fill(CAR_WASH));
   const getList = () => screen.UNSAFE_getByType(FlatList);
   expect(getList().props.data).toHaveLength(30);
 
@@ -105,4 +108,17 @@ test("opens each month's costs from the latest change", async () => {
   await pressButton(/December cost \$14\.00 less than November/);
 
   expect(screen.getByText("November 2026")).toBeOnTheScreen();
+});
+
+test("draws no cost-per-mile chart from one month", async () => {
+  await openCosts({ trips: [{ date: "2027-01-02" }] });
+
+  expect(screen.getByText(/^The chart appears/)).toBeOnTheScreen();
+  expect(screen.queryByRole("img", { name: /^Cost per mile/ })).toBeNull();
+});
+
+test("says what a forecast of fuel alone leaves out", async () => {
+  await openCosts({ trips: [{ date: "2027-01-02" }] });
+
+  expect(screen.getByText(/Add insurance, service and tax/)).toBeOnTheScreen();
 });

@@ -98,3 +98,18 @@ test("a muted cue is not spoken", async () => {
 
   expect(app.platform.speech.spokenTexts).toEqual([]);
 });
+
+test("the stop summary caps the economy as the tiles do", async () => {
+  const [cruiseRow, ...otherRows] = buildCruiseAndStopRows();
+
+  // 48 km/h on 0.5 L/h is 226 MPG.
+  await playDriveRows(app, [{ ...cruiseRow, fuelRateLph: 0.5 }, ...otherRows]);
+
+  expect(screen.getByLabelText("99+ MPG")).toBeVisible();
+});
+
+test("End says why a trip without movement is not saved", async () => {
+  await pressButton("End");
+
+  expect(screen.getByText(/the car didn’t move/)).toBeOnTheScreen();
+});

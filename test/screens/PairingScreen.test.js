@@ -29,6 +29,17 @@ test("a scan with Bluetooth off says so", async () => {
   expect(screen.getByText("Bluetooth is off")).toBeVisible();
 });
 
+test("a failed scan offers no choice of adapter", async () => {
+  const { platform, simulator } = await renderAppWithSimulator();
+  simulator.setBluetoothEnabled(false);
+
+  await pressButton("Connect adapter");
+  await advanceTime(platform, 1000);
+
+  expect(screen.getByRole("button", { name: "Try again" })).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Choose adapter" })).toBeNull();
+});
+
 test("a car with the ignition off reads Turn the car on", async () => {
   const app = await renderAppWithSimulator();
   app.simulator.setIgnition(false);

@@ -31,7 +31,7 @@ test("offers the system settings when the location permission is denied", async 
   await pressButton("Add current location");
 
   expect(
-    screen.getByRole("button", { name: "Open settings" }),
+    screen.getByRole("button", { name: "Open system settings" }),
   ).toBeOnTheScreen();
 });
 
@@ -66,4 +66,10 @@ test("deleting the only place shows the empty state", async () => {
   await pressButton("Delete");
 
   expect(await screen.findByText("No places yet")).toBeOnTheScreen();
+});
+
+test("rounds a radius of 150 m to 500 ft", async () => {
+  await renderPlaces([{ ...HOME, radiusM: 150 }]);
+
+  expect(await screen.findByText("Within 500 ft")).toBeOnTheScreen();
 });

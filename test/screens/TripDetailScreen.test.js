@@ -1,6 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { createFakePlatform } from "../../dev/fakes/fakePlatform";
 import { buildTrip } from "../helpers/builders";
+import {
+  buildBlockReadings,
+  insertTripWithHealth,
+} from "../helpers/carRecords";
 import { enterText, pressButton } from "../helpers/renderApp";
 import { buildRun, HOME, OFFICE } from "../helpers/tripRecords";
 import { renderLatestTrip } from "../helpers/tripScreens";
@@ -79,4 +83,32 @@ test("deleting the only trip returns to the empty list", async () => {
   expect(
     await screen.findByText("No trips yet, connect your adapter"),
   ).toBeOnTheScreen();
+});
+
+test("a weak block on the trip leads to Battery health", async () => {
+  await renderLatestTrip({
+    trips: [],
+    seed: (services) =>
+      insertTripWithHealth(
+        services,
+        "2027-01-05",
+        buildBlockReadings({ 0: 15 }),
+      ),
+  });
+  expect(await screen.findByText(/^Block 1 was weak/)).toBeVisible();
+
+  await pressButton("See battery health");
+
+  expect(await screen.findByText("Block 1 is weak")).toBeVisible();
+});
+
+test("a trip without a route offers the missing location permission", async () => {
+  const platform = createFakePlatform();
+  platform.permissions.setStatus("location", "denied");
+
+  await renderTrip({ startLat: null }, { platform });
+
+  expect(
+    await screen.findByRole("button", { name: "Open system settings" }),
+  ).toBeVisible();
 });

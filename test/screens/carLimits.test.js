@@ -139,6 +139,14 @@ describe("a model with canGlide false", () => {
     expect(screen.getByText("No glide cue in this car")).toBeVisible();
   });
 
+  test("has its missing score explained in the review", async () => {
+    await renderWithTrip();
+
+    await openTab("Review");
+
+    expect(await screen.findByText(/no gliding score/)).toBeVisible();
+  });
+
   test("has its missing score explained on the habit page", async () => {
     await renderWithTrip();
     await openTab("Trips");

@@ -54,7 +54,7 @@ export const CarFormModal = ({ car, odometerMi, onClose }) => {
       <QuantityField name="tankGal" label="Tank size" quantity="volumeGal" />
       <QuantityField
         name="referenceMpg"
-        label="Average driver’s economy"
+        label="Official fuel economy"
         quantity="economyMpg"
         hint={
           ratedMpg === null

@@ -19,6 +19,9 @@ import {
   summarizeScan,
 } from "./sectionSummaries";
 
+// A longer value in the "section" variant wraps on a 360 px screen.
+const MAX_LARGE_VALUE_LENGTH = 12;
+
 export const CarOverview = ({ car, overview }) => {
   const { battery, snapshot, conditions, maintenance } = overview;
   const navigation = useNavigation();
@@ -61,7 +64,9 @@ export const CarOverview = ({ car, overview }) => {
       icon={icon}
       tone={tone}
       value={value}
-      valueVariant={tone === "secondary" ? "strong" : "section"}
+      valueVariant={
+        value.length > MAX_LARGE_VALUE_LENGTH ? "strong" : "section"
+      }
       label={label}
       onPress={() => navigation.navigate(route)}
     />

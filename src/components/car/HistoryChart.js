@@ -11,7 +11,7 @@ export const HistoryChart = ({ points, ...chartProps }) => {
   if (points.length < 2) {
     return (
       <AppText variant="secondary">
-        A chart appears once two trips have a reading here.
+        The chart appears with a second reading.
       </AppText>
     );
   }

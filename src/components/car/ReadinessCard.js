@@ -10,12 +10,13 @@ const OUTLOOKS = {
   likelyReady: {
     tone: "success",
     title: "Likely ready",
-    subtitle: "Most states allow one unfinished self-test. Some are stricter.",
+    subtitle:
+      "Most US states allow one unfinished self-test. Some are stricter.",
   },
   permanentCode: {
     tone: "warning",
     title: "May not be ready",
-    subtitle: "Some states fail a car that has a permanent code.",
+    subtitle: "Some US states fail a car that has a permanent code.",
   },
   monitorsIncomplete: {
     tone: "warning",

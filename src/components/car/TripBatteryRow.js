@@ -1,14 +1,8 @@
-import { getTripBatteryReading } from "../../database/batteryReadingRepository";
-import { useDataQuery } from "../../hooks/useDataQuery";
 import { useFormatter } from "../../hooks/useFormatter";
+import { useTripBatteryReading } from "../../hooks/useTrips";
 import { MIN_STEP_COUNT } from "../../services/health/packResistance";
 import { ListRow } from "../common/ListRow";
-import { Notice } from "../common/Notice";
-import {
-  formatModuleName,
-  formatResistance,
-  NOT_REPORTED_TEXT,
-} from "./carText";
+import { formatResistance, NOT_REPORTED_TEXT } from "./carText";
 
 const describeReading = (reading, formatter) => {
   if (!reading) return "No battery data was saved for this trip.";
@@ -26,12 +20,9 @@ const describeReading = (reading, formatter) => {
 /** The trip's battery resistance, or why it has none. */
 export const TripBatteryRow = ({ tripId }) => {
   const formatter = useFormatter();
-  const { data: reading, isSuccess } = useDataQuery(
-    ["tripBatteryReading", tripId],
-    ({ database }) => getTripBatteryReading(database, tripId),
-  );
+  const { data: reading, isSuccess } = useTripBatteryReading(tripId);
   if (!isSuccess) return null;
-  const { resistanceMOhm = null, weakModuleIndex = null } = reading ?? {};
+  const resistanceMOhm = reading?.resistanceMOhm ?? null;
 
   return (
     <ListRow
@@ -39,13 +30,6 @@ export const TripBatteryRow = ({ tripId }) => {
       title="Battery resistance"
       subtitle={describeReading(reading, formatter)}
       value={resistanceMOhm === null ? null : formatResistance(resistanceMOhm)}
-    >
-      {weakModuleIndex === null ? null : (
-        <Notice
-          tone="warning"
-          message={`${formatModuleName(reading.moduleType, weakModuleIndex)} was weak on this trip. See Battery health in the Car tab.`}
-        />
-      )}
-    </ListRow>
+    />
   );
 };

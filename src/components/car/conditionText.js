@@ -1,5 +1,6 @@
 import { CONDITION_SERIES } from "../../services/health/conditionSeries";
-import { formatNumber } from "../../utils/numberFormat";
+import { formatCount, formatNumber } from "../../utils/numberFormat";
+import { formatVoltage } from "./carText";
 
 export const CONDITION_KINDS = {
   tirePressure: {
@@ -78,9 +79,12 @@ export const SERIES_TEXTS = {
 
 const QUANTITIES_BY_UNIT = { kPa: "pressureKpa", "°C": "temperatureC" };
 const PLAIN_UNITS = {
-  count: { label: "Count", suffix: "", fractionDigits: 0 },
-  "%": { label: "%", suffix: "%", fractionDigits: 1 },
-  V: { label: "V", suffix: " V", fractionDigits: 2 },
+  count: {
+    label: "Misfires",
+    format: (count) => formatCount(count, "misfire"),
+  },
+  "%": { label: "%", format: (value) => `${formatNumber(value, 1)}%` },
+  V: { label: "V", format: formatVoltage },
 };
 
 /** Returns the axis `label` of `series`, and functions that `convert` and `format` its values, in the user's units. */
@@ -94,10 +98,5 @@ export const getSeriesUnit = (series, formatter) => {
       format: (value) => formatter.formatQuantity(quantity, value),
     };
   }
-  const { label, suffix, fractionDigits } = PLAIN_UNITS[unit];
-  return {
-    label,
-    convert: (value) => value,
-    format: (value) => `${formatNumber(value, fractionDigits)}${suffix}`,
-  };
+  return { ...PLAIN_UNITS[unit], convert: (value) => value };
 };

@@ -35,5 +35,6 @@ export const IconTile = ({
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: "center", gap: 2, paddingHorizontal: 6 },
-  value: { marginTop: 8 },
+  // The automatic margin aligns the labels of tiles whose values differ in size.
+  value: { marginVertical: "auto", paddingTop: 8 },
 });

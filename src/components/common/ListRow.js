@@ -6,7 +6,7 @@ import { Row } from "./Row";
 import { TintedIcon } from "./TintedIcon";
 
 /**
- * A row card: icon, title and subtitle, then `value` text and the `trailing`
+ * A row card: icon, title with `value` text beside it, subtitle, and the `trailing`
  * element (a chevron when the row is pressable). `children` go underneath.
  */
 export const ListRow = ({
@@ -23,16 +23,18 @@ export const ListRow = ({
     <Row>
       {icon ? <TintedIcon name={icon} tone={tone} size={22} /> : null}
       <View style={styles.texts}>
-        <AppText variant="strong" numberOfLines={3}>
-          {title}
-        </AppText>
+        <Row gap={8} alignItems="flex-start">
+          <AppText variant="strong" numberOfLines={3} style={styles.title}>
+            {title}
+          </AppText>
+          {value ? (
+            <AppText variant="strong" style={styles.value}>
+              {value}
+            </AppText>
+          ) : null}
+        </Row>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>
-      {value ? (
-        <AppText variant="strong" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {trailing ??
         (cardProps.onPress && (
           <Icon name="chevron-right" size={20} color="secondary" />
@@ -44,5 +46,6 @@ export const ListRow = ({
 
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
-  value: { maxWidth: "45%", textAlign: "right" },
+  title: { flex: 1 },
+  value: { maxWidth: "60%", textAlign: "right" },
 });

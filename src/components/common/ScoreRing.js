@@ -67,6 +67,11 @@ export const ScoreRing = ({ score, variant = "large", tone = "primary" }) => {
       <AppText variant={textVariant} maxFontSizeMultiplier={1.2}>
         {formatNumber(score)}
       </AppText>
+      {variant === "large" ? (
+        <AppText variant="secondary" maxFontSizeMultiplier={1.2}>
+          out of 100
+        </AppText>
+      ) : null}
     </View>
   );
 };

@@ -7,6 +7,7 @@ import { usePalette } from "../../contexts/PaletteContext";
 import { AppText } from "./AppText";
 
 const CHART_HEIGHT = 220;
+const AREA_FILL = { fromOpacity: 0.22, toOpacity: 0 };
 
 const buildChartTheme = (palette) => ({
   background: "transparent",
@@ -15,13 +16,7 @@ const buildChartTheme = (palette) => ({
   axis: palette.track,
   text: palette.text,
   mutedText: palette.secondaryText,
-  series: [
-    palette.primary,
-    palette.success,
-    palette.warning,
-    palette.purple,
-    palette.secondary,
-  ],
+  series: [palette.primary],
   typography: {
     fontFamily: FONT_FAMILIES.regular,
     axisLabelSize: 12,
@@ -35,7 +30,7 @@ const buildChartTheme = (palette) => ({
  * read by screen readers in place of the drawing. `getPointTone(row, seriesKey)`
  * may return a palette key, such as "error" past a limit, to mark a point or bar.
  * Other props (`data`, `xKey`, `yKey`, `series`, `referenceLines`, `yDomain`,
- * `formatXLabel`, `formatYLabel`, `legend`, `mode`) go to the library.
+ * `formatXLabel`, `formatYLabel`, `legend`, `area`) go to the library.
  */
 export const TrendChart = ({
   type = "line",
@@ -87,6 +82,7 @@ export const TrendChart = ({
       <LineChart
         renderDot={renderDot}
         labelStrategy="skip"
+        areaFill={AREA_FILL}
         {...sharedProps}
         series={(chartProps.series ?? [{ yKey: chartProps.yKey }]).map(
           (series) => ({ strokeWidth: 2, ...series }),

@@ -3,7 +3,7 @@ import { useContentStyle } from "../../hooks/useContentStyle";
 import { useCostOverview } from "../../hooks/useCostOverview";
 import { EmptyState } from "../common/EmptyState";
 import { QueryView } from "../common/QueryView";
-import { CostList } from "./CostList";
+import { CostViews } from "./CostViews";
 
 export const CarCosts = ({ carId, onOpenExpense }) => {
   const overviewQuery = useCostOverview(carId);
@@ -13,8 +13,7 @@ export const CarCosts = ({ carId, onOpenExpense }) => {
     <QueryView query={overviewQuery}>
       {(overview) =>
         overview ? (
-          <CostList
-            key={carId}
+          <CostViews
             carId={carId}
             overview={overview}
             onOpenExpense={onOpenExpense}

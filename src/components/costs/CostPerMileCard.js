@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useFormatter } from "../../hooks/useFormatter";
 import { formatCalendarDate } from "../../utils/calendarDates";
 import { formatNumber } from "../../utils/numberFormat";
@@ -43,7 +43,7 @@ export const CostPerMileCard = ({ averageMonth, months }) => {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View accessible>
         <AppText variant="value">
           {formatter.formatQuantity(
@@ -55,18 +55,21 @@ export const CostPerMileCard = ({ averageMonth, months }) => {
           Over {describeDistance(averageMonth, formatter)}
         </AppText>
       </View>
-      <TrendChart
-        data={points}
-        xKey="month"
-        yKey="cost"
-        formatYLabel={(cost) => formatNumber(cost, 2)}
-        unitLabel={`${formatter.getUnitLabel("costPerMileMinor")} by month`}
-        description={`Cost per ${unitName} by month: ${points.map(({ month, costText }) => `${month} ${costText}`).join(", ")}`}
-      />
+      {points.length > 1 ? (
+        <TrendChart
+          area
+          data={points}
+          xKey="month"
+          yKey="cost"
+          formatYLabel={(cost) => formatNumber(cost, 2)}
+          unitLabel={`${formatter.getUnitLabel("costPerMileMinor")} by month`}
+          description={`Cost per ${unitName} by month: ${points.map(({ month, costText }) => `${month} ${costText}`).join(", ")}`}
+        />
+      ) : (
+        <AppText variant="secondary">
+          The chart appears in your second month.
+        </AppText>
+      )}
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { gap: 12 },
-});

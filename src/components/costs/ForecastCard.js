@@ -11,7 +11,6 @@ export const ForecastCard = ({ forecast }) => {
   const monthlyText = formatter.formatQuantity(
     "moneyMinor",
     forecast.totalMinor / MONTHS_PER_YEAR,
-    { fractionDigits: 0 },
   );
 
   return (

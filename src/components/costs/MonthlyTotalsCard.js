@@ -17,7 +17,7 @@ export const MonthlyTotalsCard = ({ months }) => {
         xKey="month"
         yKey="total"
         formatYLabel={(total) => formatNumber(total, 2, 0)}
-        unitLabel={`${formatter.getUnitLabel("moneyMinor")} a month`}
+        unitLabel={`${formatter.getUnitLabel("moneyMinor")} by month`}
         description="Bar chart of the monthly costs listed below"
       />
     </Card>

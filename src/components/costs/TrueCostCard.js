@@ -19,6 +19,14 @@ export const TrueCostCard = ({ averageMonth, months }) => {
       ? "this month so far"
       : `a month on average since ${formatCalendarDate(months[0].monthStart, "MMM yyyy")}`;
 
+  const { insurance, tax } = averageMonth.amountsMinor;
+  const notes = [
+    insurance + tax > 0 &&
+      "Insurance and tax are spread over the months they cover.",
+    averageMonth.hasEstimatedFuel &&
+      "Fuel is an estimate from your trips where no fill-ups are logged.",
+  ].filter(Boolean);
+
   return (
     <Card variant="hero" style={styles.card}>
       <View accessible>
@@ -40,12 +48,9 @@ export const TrueCostCard = ({ averageMonth, months }) => {
         </AppText>
       </View>
       <CategoryBreakdown amountsMinor={averageMonth.amountsMinor} />
-      <AppText variant="caption">
-        Insurance and tax are spread over the months they cover.
-        {averageMonth.hasEstimatedFuel
-          ? " Fuel is an estimate from your trips where no fill-ups are logged."
-          : ""}
-      </AppText>
+      {notes.length > 0 ? (
+        <AppText variant="caption">{notes.join(" ")}</AppText>
+      ) : null}
     </Card>
   );
 };

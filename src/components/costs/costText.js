@@ -43,7 +43,7 @@ export const describeMonthlyChange = (
 };
 
 export const describeForecastBasis = (
-  { fuelProjection, observedMonthCount },
+  { fuelProjection, observedMonthCount, amountsMinor, totalMinor },
   formatter,
 ) => {
   const historyText = `${formatCount(observedMonthCount, "month")} of expenses, with insurance and tax renewed as they run out.`;
@@ -56,5 +56,8 @@ export const describeForecastBasis = (
   );
   const economyText = formatter.formatQuantity("economyMpg", mpg);
   const priceText = formatter.formatQuantity("fuelPriceMilli", fuelPriceMilli);
-  return `Fuel follows your recent driving: ${distanceText} a year at ${economyText} and ${priceText}. The rest follows ${historyText}`;
+  const fuelText = `Fuel follows your recent driving: ${distanceText} a year at ${economyText} and ${priceText}.`;
+  return amountsMinor.fuel === totalMinor
+    ? `${fuelText} Add insurance, service and tax for the whole picture.`
+    : `${fuelText} The rest follows ${historyText}`;
 };

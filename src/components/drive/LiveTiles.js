@@ -1,32 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../hooks/useFormatter";
-import { formatShare, UNKNOWN_VALUE_TEXT } from "../../utils/numberFormat";
+import { formatShare } from "../../utils/numberFormat";
 import { Row } from "../common/Row";
 import { LiveTile } from "./LiveTile";
-
-// Economy grows without bound as the fuel rate nears 0; the car's own gauge stops here too.
-const MAX_SHOWN_ECONOMY = 99;
-
-const formatCappedEconomy = (formatter, mpg) => {
-  if (formatter.convertToDisplay("economyMpg", mpg) > MAX_SHOWN_ECONOMY)
-    return `${MAX_SHOWN_ECONOMY}+`;
-  return formatter.formatValue("economyMpg", mpg, {
-    fractionDigits: formatter.unitSystem === "metric" ? 1 : 0,
-  });
-};
-
-const formatInstantEconomy = (formatter, { motion, engineOn, instantMpg }) =>
-  motion === "moving" && engineOn === false
-    ? "EV"
-    : formatCappedEconomy(formatter, instantMpg);
-
-const formatTripEconomy = (
-  formatter,
-  { tripDistanceMi, tripFuelGal, tripMpg },
-) => {
-  if (!tripDistanceMi) return UNKNOWN_VALUE_TEXT;
-  return tripFuelGal === 0 ? "EV" : formatCappedEconomy(formatter, tripMpg);
-};
+import { formatInstantEconomy, formatTripEconomy } from "./liveEconomyText";
 
 export const LiveTiles = ({ liveStore }) => {
   const formatter = useFormatter();
@@ -45,7 +22,13 @@ export const LiveTiles = ({ liveStore }) => {
           liveStore={liveStore}
           icon="map-marker-path"
           label={`Trip ${economyUnit}`}
-          selectText={(state) => formatTripEconomy(formatter, state)}
+          selectText={(state) =>
+            formatTripEconomy(formatter, {
+              distanceMi: state.tripDistanceMi,
+              fuelGal: state.tripFuelGal,
+              mpg: state.tripMpg,
+            })
+          }
         />
       </Row>
       <Row gap={8} alignItems="stretch" style={styles.row}>

@@ -4,6 +4,7 @@ import { formatShare } from "../../utils/numberFormat";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { Row } from "../common/Row";
+import { formatTripEconomy } from "./liveEconomyText";
 
 const SummaryValue = ({ value, label }) => (
   <View accessible aria-label={`${value} ${label}`} style={styles.column}>
@@ -16,9 +17,8 @@ const SummaryValue = ({ value, label }) => (
   </View>
 );
 
-export const StopSummaryCard = ({
-  summary: { distanceMi, mpg, fuelGal, evShare },
-}) => {
+export const StopSummaryCard = ({ summary }) => {
+  const { distanceMi, fuelGal, evShare } = summary;
   const formatter = useFormatter();
   return (
     <Card style={styles.card}>
@@ -38,14 +38,12 @@ export const StopSummaryCard = ({
           label={formatter.getUnitLabel("distanceMi")}
         />
         <SummaryValue
-          value={
-            fuelGal === 0 ? "EV" : formatter.formatValue("economyMpg", mpg)
-          }
+          value={formatTripEconomy(formatter, summary)}
           label={
             fuelGal === 0 ? "no gas used" : formatter.getUnitLabel("economyMpg")
           }
         />
-        <SummaryValue value={formatShare(evShare)} label="electric" />
+        <SummaryValue value={formatShare(evShare)} label="engine off" />
       </Row>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useStore } from "zustand";
+import { useToast } from "../../contexts/ToastContext";
 import { useDataMutation } from "../../hooks/useDataMutation";
 import { Button } from "../common/Button";
 import { ConfirmModal } from "../common/ConfirmModal";
@@ -12,7 +13,15 @@ export const TripButton = ({ controller }) => {
   );
   const motion = useStore(controller.liveStore, (state) => state.motion);
   const [isConfirming, setIsConfirming] = useState(false);
-  const endTrip = useDataMutation(() => controller.endTrip());
+  const showToast = useToast();
+  const endTrip = useDataMutation(async () => {
+    const { tripDistanceMi, lastSavedTripId } = controller.liveStore.getState();
+    await controller.endTrip();
+    const isSaved =
+      controller.liveStore.getState().lastSavedTripId !== lastSavedTripId;
+    if (!isSaved && !tripDistanceMi)
+      showToast("Nothing to save: the car didn’t move");
+  });
 
   if (isConfirming && (motion === "moving" || !isRecording))
     setIsConfirming(false);

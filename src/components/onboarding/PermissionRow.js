@@ -7,14 +7,14 @@ const PERMISSION_TEXTS = {
   bluetooth: {
     icon: "bluetooth",
     title: "Bluetooth",
-    reason: "To talk to the adapter in your car.",
+    reason: "To read your car",
     deniedReason:
       "Without Bluetooth access, Feathermile can’t reach the adapter or read your car.",
   },
   location: {
     icon: "map-marker",
     title: "Location",
-    reason: "To map trips and record with the screen off.",
+    reason: "To map trips, even with the screen off",
     deniedReason:
       "Without location, trips have no map and record only while the app is on screen.",
   },

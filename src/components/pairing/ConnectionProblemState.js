@@ -3,7 +3,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 
-/** Explains the problem `code` and offers its remedy. */
+/** Explains the problem `code` and offers its remedy. Without `onPair`, it offers no other adapter. */
 export const ConnectionProblemState = ({ code, onRetry, onPair }) => {
   const { permissions } = useServices().platform;
   const { remedy, ...texts } =
@@ -17,16 +17,20 @@ export const ConnectionProblemState = ({ code, onRetry, onPair }) => {
     },
   };
 
+  const [mainAction, otherAction] = [
+    remedy,
+    remedy === "retry" ? "pairing" : "retry",
+  ]
+    .map((name) => actions[name])
+    .filter(({ onPress }) => onPress);
+
   return (
     <EmptyState
       tone={code === "ignitionOff" ? "primary" : "warning"}
       {...texts}
     >
-      <Button {...actions[remedy]} />
-      <Button
-        variant="plain"
-        {...actions[remedy === "retry" ? "pairing" : "retry"]}
-      />
+      <Button {...mainAction} />
+      {otherAction ? <Button variant="plain" {...otherAction} /> : null}
     </EmptyState>
   );
 };

@@ -1,23 +1,16 @@
 import { useDeviceScan } from "../../hooks/useDeviceScan";
-import { usePermission } from "../../hooks/usePermission";
 import { AppText } from "../common/AppText";
 import { LoadingState } from "../common/LoadingState";
 import { Notice } from "../common/Notice";
-import { PermissionRow } from "../onboarding/PermissionRow";
+import { LocationPermissionPrompt } from "../onboarding/LocationPermissionPrompt";
 import { ConnectionProblemState } from "./ConnectionProblemState";
 import { DeviceRow } from "./DeviceRow";
 
 export const DeviceList = ({ onSelect }) => {
   const { devices, error, restartScan } = useDeviceScan();
-  const locationPermission = usePermission("location");
+
   if (error)
-    return (
-      <ConnectionProblemState
-        code={error.code}
-        onRetry={restartScan}
-        onPair={restartScan}
-      />
-    );
+    return <ConnectionProblemState code={error.code} onRetry={restartScan} />;
 
   return (
     <>
@@ -25,9 +18,7 @@ export const DeviceList = ({ onSelect }) => {
         Plug the adapter into the port under the dashboard, turn the car on and
         stay parked. Then choose it here.
       </AppText>
-      {["denied", "undetermined"].includes(locationPermission.status) ? (
-        <PermissionRow name="location" />
-      ) : null}
+      <LocationPermissionPrompt />
       {devices.map((device) => (
         <DeviceRow
           key={device.id}

@@ -57,13 +57,13 @@ export const NewCarModal = ({ vehicle, onSubmit, onClose }) => {
         name="fuelPriceMilli"
         quantity="fuelPriceMilli"
         label="Fuel price"
-        hint="Used for trip costs. You can change it in Settings."
+        hint="You can change the price and the currency in Settings."
       />
       {hasRating ? null : (
         <QuantityField
           name="referenceMpg"
           quantity="economyMpg"
-          label="Typical fuel economy (optional)"
+          label="Official fuel economy (optional)"
           hint="We have no rating for this model. Your savings are measured against this figure."
         />
       )}

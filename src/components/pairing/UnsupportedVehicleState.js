@@ -15,11 +15,16 @@ export const UnsupportedVehicleState = ({ reason, onRetry }) => {
       icon="car-off"
       tone="error"
       title="Unsupported vehicle"
-      message={`${REASON_TEXTS[reason]} Feathermile works with Toyota and Lexus full hybrids only, so nothing was saved. If we got it wrong, send us feedback from Settings.`}
+      message={`${REASON_TEXTS[reason]} Feathermile works with Toyota and Lexus full hybrids only, so nothing was saved.`}
       actionLabel="See compatible cars"
       onAction={() => navigation.navigate("CompatibleCars")}
     >
       <Button variant="outline" label="Try another car" onPress={onRetry} />
+      <Button
+        variant="plain"
+        label="Got it wrong? Send feedback"
+        onPress={() => navigation.navigate("Feedback")}
+      />
     </EmptyState>
   );
 };

@@ -30,8 +30,8 @@ export const CurrentLocationButton = ({ onPosition }) => {
       {isPermissionDenied ? (
         <Notice
           tone="warning"
-          message="Feathermile needs your location to save where you are. Allow it in your phone’s settings, then try again."
-          actionLabel="Open settings"
+          message="Allow location to save where you are, then try again."
+          actionLabel="Open system settings"
           onAction={() => platform.permissions.openSystemSettings()}
         />
       ) : null}

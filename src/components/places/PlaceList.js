@@ -5,6 +5,7 @@ import { EmptyState } from "../common/EmptyState";
 import { ListRow } from "../common/ListRow";
 import { CurrentLocationButton } from "./CurrentLocationButton";
 import { RegularTripList } from "./RegularTripList";
+import { formatRadius } from "./radiusText";
 
 /** `onOpenPlace` receives a place to edit, or the position of a new one. */
 export const PlaceList = ({ places, onOpenPlace }) => {
@@ -39,7 +40,7 @@ export const PlaceList = ({ places, onOpenPlace }) => {
           key={place.id}
           icon="map-marker-outline"
           title={place.name}
-          subtitle={`Within ${formatter.formatQuantity("radiusM", place.radiusM)}`}
+          subtitle={`Within ${formatRadius(formatter, place.radiusM)}`}
           onPress={() => onOpenPlace(place)}
         />
       ))}

@@ -10,6 +10,7 @@ import { FieldFrame } from "../common/FieldFrame";
 import { IconButton } from "../common/IconButton";
 import { ProgressBar } from "../common/ProgressBar";
 import { Row } from "../common/Row";
+import { formatRadius } from "./radiusText";
 
 const RADIUS_STEP_M = 25;
 
@@ -23,7 +24,7 @@ export const RadiusField = () => {
   return (
     <FieldFrame
       label="Radius"
-      hint="A trip that starts or ends this close counts. Make it wide enough for anywhere you park."
+      hint="Make it wide enough to cover anywhere you park."
     >
       <Row>
         <IconButton
@@ -36,7 +37,7 @@ export const RadiusField = () => {
         />
         <View aria-live="polite" style={styles.value}>
           <AppText variant="section" isCentered>
-            {formatter.formatQuantity("radiusM", radiusM)}
+            {formatRadius(formatter, radiusM)}
           </AppText>
           <ProgressBar progress={radiusM / MAX_PLACE_RADIUS_M} label="Radius" />
         </View>

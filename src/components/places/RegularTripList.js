@@ -17,7 +17,7 @@ export const RegularTripList = ({ car }) => {
       icon="repeat"
       tone="success"
       title={name}
-      subtitle={`${formatCount(runCount, "run")} in ${car.nickname}`}
+      subtitle={formatCount(runCount, "run")}
       onPress={() =>
         navigation.navigate("TripDetail", { tripId: latestTripId })
       }
@@ -26,7 +26,7 @@ export const RegularTripList = ({ car }) => {
 
   return (
     <>
-      <SectionHeader title="Regular trips" />
+      <SectionHeader title={`Regular trips in ${car.nickname}`} />
       <QueryView query={routesQuery}>
         {(routes) =>
           routes.length > 0 ? (

@@ -3,7 +3,7 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { formatCount } from "../../utils/numberFormat";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
-import { Row } from "../common/Row";
+import { EconomyValue } from "../trips/EconomyValue";
 import { EconomyComparison } from "./EconomyComparison";
 import { describeResult, formatWeekRange } from "./reviewText";
 
@@ -24,23 +24,7 @@ export const EconomyCard = ({ review }) => {
             ? "This week so far"
             : formatWeekRange(review.weekStart)}
         </AppText>
-        {review.mpg === null ? (
-          <AppText variant="welcome">{formatter.formatEconomy(review)}</AppText>
-        ) : (
-          <Row
-            accessible
-            aria-label={formatter.formatEconomy(review)}
-            gap={6}
-            alignItems="baseline"
-          >
-            <AppText variant="score">
-              {formatter.formatValue("economyMpg", review.mpg)}
-            </AppText>
-            <AppText variant="section" color="secondaryText">
-              {formatter.getUnitLabel("economyMpg")}
-            </AppText>
-          </Row>
-        )}
+        <EconomyValue totals={review} />
         <AppText variant="strong" isCentered>
           {describeResult(review)}
         </AppText>

@@ -3,7 +3,7 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { getWeekEnd } from "../../services/review/reviewWeek";
 import { formatCalendarDate } from "../../utils/calendarDates";
 import { Card } from "../common/Card";
-import { TrendChart } from "../common/TrendChart";
+import { EconomyChart } from "../trips/EconomyChart";
 
 const MIN_TREND_WEEK_COUNT = 3;
 
@@ -26,13 +26,13 @@ export const EconomyTrendCard = ({ reviews }) => {
 
   return (
     <Card>
-      <TrendChart
+      <EconomyChart
+        periodName="week"
         data={rows}
         xKey="week"
         series={series}
-        legend
-        yDomain={{ includeZero: false, nice: true }}
-        unitLabel={`${formatter.getUnitLabel("economyMpg")} by week`}
+        legend={{ position: "bottom", align: "center" }}
+
         description={`Fuel economy by week, oldest first: ${chartedReviews.map(formatter.formatEconomy).join(", ")}`}
       />
     </Card>

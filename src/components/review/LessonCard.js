@@ -7,6 +7,7 @@ import { ProgressBar } from "../common/ProgressBar";
 import { Row } from "../common/Row";
 import { TintedIcon } from "../common/TintedIcon";
 import { Touchable } from "../common/Touchable";
+import { getScoreBand } from "../trips/tripText";
 import { LessonSteps } from "./LessonSteps";
 import { ScoreChange } from "./ScoreChange";
 
@@ -48,7 +49,7 @@ export const LessonCard = ({
         <ProgressBar
           label={`${habit.name} score`}
           progress={score / 100}
-          tone={habit.tone}
+          tone={getScoreBand(score).tone}
         />
       ) : null}
       {scoreChange === null ? null : (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { LOSS_CAUSES } from "../../constants/lossCauses";
 import { useFormatter } from "../../hooks/useFormatter";
+import { NOT_REPORTED_TEXT } from "../car/carText";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { Notice } from "../common/Notice";
@@ -39,9 +40,7 @@ export const LossCausesCard = ({ causes }) => {
               <>
                 <AppText>{name}</AppText>
                 <AppText variant="secondary">
-                  {gallons === null
-                    ? "Not reported by this car"
-                    : "No gas lost"}
+                  {gallons === null ? NOT_REPORTED_TEXT : "No gas lost"}
                 </AppText>
               </>
             )}

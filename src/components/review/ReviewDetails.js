@@ -2,6 +2,7 @@ import { listHabitProgress } from "../../services/review/habitProgress";
 import { Notice } from "../common/Notice";
 import { Row } from "../common/Row";
 import { SectionHeader } from "../common/SectionHeader";
+import { GlideNotice } from "../drive/GlideNotice";
 import { EconomyCard } from "./EconomyCard";
 import { LessonCard } from "./LessonCard";
 import { LossCausesCard } from "./LossCausesCard";
@@ -12,10 +13,7 @@ import { SavingsCard } from "./SavingsCard";
 export const ReviewDetails = ({ review, previousReview }) => (
   <>
     {review.isInProgress ? (
-      <Notice
-        icon="calendar-clock"
-        message="Your full review arrives on Sunday at 6 PM."
-      />
+      <Notice icon="calendar-clock" message="Full review on Sunday at 6 PM" />
     ) : null}
     <EconomyCard review={review} />
     {review.yearlyProjection ? (
@@ -35,6 +33,7 @@ export const ReviewDetails = ({ review, previousReview }) => (
     <LossCausesCard causes={review.causes} />
 
     <SectionHeader title="Your habits" />
+    <GlideNotice carId={review.carId} />
     {listHabitProgress(review, previousReview).map((progress) => (
       <LessonCard
         key={`${review.weekStart} ${progress.habit.key}`}

@@ -2,15 +2,23 @@ import { StyleSheet } from "react-native";
 import { useFormatter } from "../../hooks/useFormatter";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
+import { describeSavedFuel } from "../trips/tripText";
 
 /** The fuel and money saved in a period, or the extra gas. `formatOptions` go to the formatter. */
 export const SavingsCard = ({ title, savings, formatOptions }) => {
   const formatter = useFormatter();
-  const formatAmount = (quantity, value) =>
-    formatter.formatQuantity(quantity, Math.abs(value), formatOptions);
+
   const isExtra = savings.gallonsSaved < 0;
-  const moneyText = formatAmount("moneyMinor", savings.moneySavedMinor);
-  const fuelText = `${formatAmount("volumeGal", savings.gallonsSaved)} ${isExtra ? "extra gas" : "saved"}`;
+  const moneyText = formatter.formatQuantity(
+    "moneyMinor",
+    Math.abs(savings.moneySavedMinor),
+    formatOptions,
+  );
+  const fuelText = describeSavedFuel(
+    formatter,
+    savings.gallonsSaved,
+    formatOptions,
+  );
 
   return (
     <Card

@@ -1,6 +1,7 @@
 import { getWeekEnd } from "../../services/review/reviewWeek";
 import { formatCalendarDate, getMonthStart } from "../../utils/calendarDates";
 import { formatCount, formatShare } from "../../utils/numberFormat";
+import { describeSavedFuel } from "../trips/tripText";
 
 // The baseline is an estimate, so a smaller difference reads as a tie.
 const MIN_REPORTED_FUEL_DIFFERENCE = 0.01;
@@ -37,8 +38,7 @@ export const describeResult = ({ fuelGal, gallonsSaved }) => {
 export const describeWeekTotals = ({ tripCount, gallonsSaved }, formatter) => {
   const tripText = formatCount(tripCount, "trip");
   if (gallonsSaved === null) return tripText;
-  const volume = formatter.formatQuantity("volumeGal", Math.abs(gallonsSaved));
-  return `${tripText} · ${volume} ${gallonsSaved < 0 ? "extra gas" : "saved"}`;
+  return `${tripText} · ${describeSavedFuel(formatter, gallonsSaved)}`;
 };
 
 /** Names the week of `previousReview`, which is not last week after a week without trips. */

@@ -8,6 +8,7 @@ import { ProgressBar } from "../common/ProgressBar";
 import { TintedIcon } from "../common/TintedIcon";
 import { GlideNotice } from "../drive/GlideNotice";
 import { buildHabitMetrics } from "./habitMetrics";
+import { getScoreBand } from "./tripText";
 
 // The top tenth of fleet trips scores this or more.
 const MIN_EXCELLENT_SCORE = 95;
@@ -48,7 +49,7 @@ export const HabitDetails = ({ trip, habit }) => {
             <AppText variant="score">{score}</AppText>
             <ProgressBar
               progress={score / 100}
-              tone={habit.tone}
+              tone={getScoreBand(score).tone}
               label={`${habit.name} score`}
             />
             <AppText variant="secondary" isCentered>

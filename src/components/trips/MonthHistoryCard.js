@@ -5,6 +5,7 @@ import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { SegmentedControl } from "../common/SegmentedControl";
 import { TrendChart } from "../common/TrendChart";
+import { EconomyChart } from "./EconomyChart";
 
 const MEASURES = [
   { value: "mpg", label: "Economy", quantity: "economyMpg" },
@@ -17,7 +18,6 @@ export const MonthHistoryCard = ({ history }) => {
   const formatter = useFormatter();
   const [field, setField] = useState("mpg");
   const { label, quantity } = MEASURES.find(({ value }) => value === field);
-  const isSum = field !== "mpg";
 
   const rows = history
     .filter((totals) => totals[field] !== null)
@@ -28,6 +28,27 @@ export const MonthHistoryCard = ({ history }) => {
     }));
   const rowTexts = rows.map(({ month, valueText }) => `${month} ${valueText}`);
 
+  const chartProps = {
+    data: rows,
+    xKey: "month",
+    yKey: "value",
+    description: `${label} by month: ${rowTexts.join(", ")}`,
+  };
+  const chart =
+    field === "mpg" ? (
+      <EconomyChart
+        periodName="month"
+        getPointTone={(row) => (row === rows.at(-1) ? "primary" : null)}
+        {...chartProps}
+      />
+    ) : (
+      <TrendChart
+        type="bar"
+        unitLabel={`${formatter.getUnitLabel(quantity)} by month`}
+        {...chartProps}
+      />
+    );
+
   return (
     <Card>
       <SegmentedControl
@@ -37,16 +58,7 @@ export const MonthHistoryCard = ({ history }) => {
         onChange={setField}
       />
       {rows.length > 1 ? (
-        <TrendChart
-          type={isSum ? "bar" : "line"}
-          data={rows}
-          xKey="month"
-          yKey="value"
-          yDomain={{ includeZero: isSum, nice: true }}
-          getPointTone={(row) => (row === rows.at(-1) ? "primary" : null)}
-          unitLabel={formatter.getUnitLabel(quantity)}
-          description={`${label} by month: ${rowTexts.join(", ")}`}
-        />
+        chart
       ) : (
         <AppText variant="secondary">
           The chart appears once there is an earlier month to compare with.

@@ -5,6 +5,7 @@ import { formatNumber } from "../../utils/numberFormat";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { MetricGrid } from "../common/MetricGrid";
+import { EconomyValue } from "./EconomyValue";
 import { SavingsNotice } from "./SavingsNotice";
 
 const buildMetrics = (totals, { formatQuantity }) => [
@@ -20,18 +21,11 @@ export const MonthSummaryCard = ({ totals, earlierMonth }) => {
 
   return (
     <Card variant="hero" style={styles.card}>
-      <View>
+      <View style={styles.summary}>
         <AppText variant="label" color="secondaryText">
           Fuel economy
         </AppText>
-        <AppText
-          variant="score"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.economy}
-        >
-          {formatter.formatEconomy(totals)}
-        </AppText>
+        <EconomyValue totals={totals} />
         {earlierMonth?.mpg ? (
           <AppText variant="secondary">
             {`${formatCalendarDate(earlierMonth.monthStart, "MMMM")} was ${formatter.formatEconomy(earlierMonth)}`}
@@ -46,5 +40,5 @@ export const MonthSummaryCard = ({ totals, earlierMonth }) => {
 
 const styles = StyleSheet.create({
   card: { gap: 20 },
-  economy: { fontSize: 40, lineHeight: 50 },
+  summary: { alignItems: "center", gap: 4 },
 });

@@ -1,6 +1,6 @@
 import { useFormatter } from "../../hooks/useFormatter";
 import { formatCalendarDate } from "../../utils/calendarDates";
-import { TrendChart } from "../common/TrendChart";
+import { EconomyChart } from "./EconomyChart";
 
 /** Charts the economy of `earlierRuns`, given latest first, followed by `trip`, marked in `tone`. */
 export const RunChart = ({ trip, earlierRuns, tone }) => {
@@ -17,14 +17,15 @@ export const RunChart = ({ trip, earlierRuns, tone }) => {
     formatCalendarDate(runs.find((run) => run.id === id).localDate, "MMM d");
 
   return (
-    <TrendChart
+    <EconomyChart
+      periodName="run"
       data={rows}
       xKey="id"
       yKey="economy"
-      yDomain={{ includeZero: false, nice: true }}
+
       formatXLabel={formatRunDate}
       getPointTone={({ id }) => (id === trip.id ? tone : null)}
-      unitLabel={`${formatter.getUnitLabel("economyMpg")} by run`}
+
       description={`Fuel economy by run, oldest first: ${runs.map(formatter.formatEconomy).join(", ")}`}
     />
   );

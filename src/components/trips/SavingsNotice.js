@@ -1,6 +1,6 @@
 import { useFormatter } from "../../hooks/useFormatter";
 import { Notice } from "../common/Notice";
-import { formatFuelAmount } from "./tripText";
+import { describeSavedFuel } from "./tripText";
 
 /** The fuel and money saved against the baseline, or the extra gas. Empty without a baseline. */
 export const SavingsNotice = ({
@@ -8,7 +8,7 @@ export const SavingsNotice = ({
 }) => {
   const formatter = useFormatter();
   if (gallonsSaved === null) return null;
-  const fuel = formatFuelAmount(formatter, gallonsSaved);
+
   const money = formatter.formatQuantity(
     "moneyMinor",
     Math.abs(moneySavedMinor),
@@ -19,7 +19,7 @@ export const SavingsNotice = ({
     <Notice
       tone={isExtra ? "warning" : "success"}
       icon={isExtra ? "gas-station-outline" : "leaf"}
-      title={`${fuel} ${isExtra ? "extra gas" : "saved"} · ${money}`}
+      title={`${describeSavedFuel(formatter, gallonsSaved)} · ${money}`}
       message="Estimated against an average driver of the same car."
     />
   );

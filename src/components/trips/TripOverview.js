@@ -1,4 +1,5 @@
 import { TripBatteryRow } from "../car/TripBatteryRow";
+import { WeakModuleNotice } from "../car/WeakModuleNotice";
 import { NotificationPromptCard } from "../common/NotificationPromptCard";
 import { SectionHeader } from "../common/SectionHeader";
 import { HabitTiles } from "./HabitTiles";
@@ -13,14 +14,15 @@ export const TripOverview = ({ detail }) => {
   const { trip, regularTrip } = detail;
   return (
     <>
+      <WeakModuleNotice trip={trip} />
       <TripScoreCard trip={trip} />
       <HabitTiles trip={trip} />
       <RecordingNotices trip={trip} />
       <TripFuelCard trip={trip} />
       <LargestLossRow trip={trip} />
-      <NotificationPromptCard />
       <SectionHeader title="Route" />
       <TripRouteCard detail={detail} />
+      <NotificationPromptCard />
       {regularTrip ? (
         <RegularTripSection trip={trip} regularTrip={regularTrip} />
       ) : null}

@@ -7,6 +7,7 @@ import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
 import { Touchable } from "../common/Touchable";
+import { LocationPermissionPrompt } from "../onboarding/LocationPermissionPrompt";
 import { PlaceFormModal } from "../places/PlaceFormModal";
 import { EndpointRow } from "./EndpointRow";
 import { listEndpoints } from "./map/mapContent";
@@ -21,12 +22,15 @@ export const TripRouteCard = ({ detail }) => {
 
   if (detail.geometry.routePoints.length === 0) {
     return (
-      <ListRow
-        icon="map-marker-off-outline"
-        tone="secondary"
-        title="No route for this trip"
-        subtitle="Your phone’s location wasn’t available. Allow location for Feathermile to map your next trips."
-      />
+      <>
+        <ListRow
+          icon="map-marker-off-outline"
+          tone="secondary"
+          title="No route for this trip"
+          subtitle="Your phone’s location wasn’t available."
+        />
+        <LocationPermissionPrompt />
+      </>
     );
   }
 

@@ -53,13 +53,17 @@ export const formatElapsedTime = (durationMs) => {
 };
 
 /** Formats the magnitude of `volumeGal`, with a third decimal where two would show almost nothing. */
-export const formatFuelAmount = (formatter, volumeGal) => {
+export const formatFuelAmount = (formatter, volumeGal, formatOptions) => {
   const magnitudeGal = Math.abs(volumeGal);
   const displayValue = formatter.convertToDisplay("volumeGal", magnitudeGal);
   const isSmall = displayValue > 0 && displayValue < 0.0095;
   return formatter.formatQuantity(
     "volumeGal",
     magnitudeGal,
-    isSmall ? { fractionDigits: 3 } : {},
+    isSmall ? { fractionDigits: 3 } : formatOptions,
   );
 };
+
+/** Returns "0.42 gal saved", or "0.42 gal extra gas" when `gallonsSaved` is negative. */
+export const describeSavedFuel = (formatter, gallonsSaved, formatOptions) =>
+  `${formatFuelAmount(formatter, gallonsSaved, formatOptions)} ${gallonsSaved < 0 ? "extra gas" : "saved"}`;
