@@ -57,9 +57,9 @@ const SCANS = [
 ];
 
 /** The older, NiMH car shows a weak block on two recent trips. */
-const addTripHealth = async (services, { car, trips }) => {
+const addTripHealth = (services, { car, trips }) => {
   const weakTrips = car.family === "tnga" ? [] : [trips.at(-2), trips.at(-7)];
-  for (const [seed, trip] of trips.entries()) {
+  const saveHealth = (trip, seed) => {
     const result = generateTripHealth({
       car,
       trip,
@@ -67,8 +67,9 @@ const addTripHealth = async (services, { car, trips }) => {
       ageDays: (trip.startAt - trips[0].startAt) / MS_PER_DAY,
       hasWeakModule: weakTrips.includes(trip),
     });
-    await saveTripHealth(services, { trip, result });
-  }
+    return saveTripHealth(services, { trip, result });
+  };
+  return Promise.all(trips.map(saveHealth));
 };
 
 const addMaintenance = async (services, { car, firstTrip }) => {

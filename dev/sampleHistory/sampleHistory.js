@@ -18,7 +18,7 @@ import { getFuelPriceMilli, planTrips } from "./tripPlans";
 const SAMPLED_TRIP_COUNT = 3;
 // Halves the load time, and still fills the 2 s window of the speed history.
 const UNSTORED_SAMPLE_INTERVAL_SEC = 2;
-// A trip's health records take 11 statements, so only some older trips get them.
+// To shorten the load, only some older trips get health records.
 const RECENT_TRIP_COUNT = 40;
 const OLDER_HEALTH_TRIP_STRIDE = 5;
 
@@ -68,8 +68,7 @@ const addTrips = async (services, car, { roundTrips, seed }, period) => {
   const plans = planTrips(clock, { roundTrips, ...period }, random).filter(
     ({ startAt }) => startAt < clock.getTimeMs() - MS_PER_HOUR,
   );
-  const trips = [];
-  for (const [index, plan] of plans.entries()) {
+  const saveTrip = (plan, index) => {
     const shouldStoreSamples = index >= plans.length - SAMPLED_TRIP_COUNT;
     const sampleIntervalSec = shouldStoreSamples
       ? 1
@@ -78,16 +77,15 @@ const addTrips = async (services, car, { roundTrips, seed }, period) => {
       { car, plan, sampleIntervalSec },
       random,
     );
-    trips.push(
-      await saveRecording(services, {
-        car,
-        plan,
-        recording,
-        shouldStoreSamples,
-      }),
-    );
-  }
-  return trips;
+    return saveRecording(services, {
+      car,
+      plan,
+      recording,
+      shouldStoreSamples,
+    });
+  };
+  // In a browser each statement waits for a worker, and concurrent saves overlap the waits.
+  return Promise.all(plans.map(saveTrip));
 };
 
 /** Adds the history of `sampleCar`, unless its first month already has trips, and returns the Car. */

@@ -1,9 +1,9 @@
-import { upsertRow } from "./rowMapping";
+import { upsertRows } from "./rowMapping";
 
 const CONDITION_READING_TABLE = { name: "conditionReadings" };
 
-export const saveConditionReading = (database, reading) =>
-  upsertRow(database, CONDITION_READING_TABLE, reading);
+export const saveConditionReadings = (database, readings) =>
+  upsertRows(database, CONDITION_READING_TABLE, readings);
 
 /** Returns `{ series, at, value }` of the newest reading of each of `seriesKeys` that has one. */
 export const listLatestConditionReadings = (database, { carId, seriesKeys }) =>

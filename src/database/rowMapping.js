@@ -23,9 +23,11 @@ const decodeRow = ({ jsonColumns = {}, booleanColumns = [] }, row) => {
   return entity;
 };
 
-const buildInsertSql = (table, columns) =>
-  `INSERT INTO ${table.name} (${columns.join(", ")})
-   VALUES (${columns.map(() => "?").join(", ")})`;
+const buildInsertSql = (table, columns, rowCount = 1) => {
+  const rowPlaceholder = `(${columns.map(() => "?").join(", ")})`;
+  return `INSERT INTO ${table.name} (${columns.join(", ")})
+   VALUES ${Array(rowCount).fill(rowPlaceholder).join(", ")}`;
+};
 
 export const insertRow = (database, table, entity) =>
   database.run(
@@ -33,15 +35,22 @@ export const insertRow = (database, table, entity) =>
     encodeValues(table, entity),
   );
 
-/** Inserts `entity`, or updates the row with which it shares a unique key. */
-export const upsertRow = (database, table, entity) => {
-  const columns = Object.keys(entity);
+/**
+ * Inserts each of `entities`, or updates the row with which it shares a unique
+ * key, in one statement. All must have the same fields in the same order.
+ */
+export const upsertRows = async (database, table, entities) => {
+  if (entities.length === 0) return;
+  const columns = Object.keys(entities[0]);
   const assignments = columns.map((column) => `${column} = excluded.${column}`);
-  return database.run(
-    `${buildInsertSql(table, columns)} ON CONFLICT DO UPDATE SET ${assignments.join(", ")}`,
-    encodeValues(table, entity),
+  await database.run(
+    `${buildInsertSql(table, columns, entities.length)} ON CONFLICT DO UPDATE SET ${assignments.join(", ")}`,
+    entities.flatMap((entity) => encodeValues(table, entity)),
   );
 };
+
+export const upsertRow = (database, table, entity) =>
+  upsertRows(database, table, [entity]);
 
 export const updateRow = (database, table, id, changes) => {
   const assignments = Object.keys(changes).map((column) => `${column} = ?`);

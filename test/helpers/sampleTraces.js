@@ -4,7 +4,7 @@ import {
 } from "../../src/services/trips/tripTotals";
 
 export const POLL_RATES_HZ = [1, 3, 15];
-export const KMH_PER_SECOND_PER_G = 9.80665 * 3.6;
+const KMH_PER_SECOND_PER_G = 9.80665 * 3.6;
 
 export const TEST_PROFILE = {
   combinedMpg: 50,

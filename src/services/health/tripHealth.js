@@ -1,5 +1,5 @@
 import { saveBatteryReading } from "../../database/batteryReadingRepository";
-import { saveConditionReading } from "../../database/conditionReadingRepository";
+import { saveConditionReadings } from "../../database/conditionReadingRepository";
 import { createRunningStatistics } from "../../utils/runningStatistics";
 import { convertKmToMiles } from "../../utils/units";
 import { recordOdometer } from "../maintenance/odometer";
@@ -105,9 +105,10 @@ export const saveTripHealth = ({ database, platform }, { trip, result }) =>
       ...result.battery,
       temperatureBandC: getTemperatureBandC(result.battery.battTempC),
     });
-    for (const reading of buildConditionReadings(trip, result.conditions)) {
-      await saveConditionReading(transaction, reading);
-    }
+    await saveConditionReadings(
+      transaction,
+      buildConditionReadings(trip, result.conditions),
+    );
     if (result.odometerKm === null) return;
     await recordOdometer(
       { database: transaction, platform },
