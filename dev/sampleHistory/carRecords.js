@@ -1,7 +1,6 @@
 import { insertDiagnosticSnapshot } from "../../src/database/diagnosticSnapshotRepository";
 import { listWearParts } from "../../src/database/wearPartRepository";
 import { saveTripHealth } from "../../src/services/health/tripHealth";
-import { getInstantAtHour } from "../../src/services/maintenance/localTime";
 import {
   getOdometer,
   recordOdometer,
@@ -13,7 +12,11 @@ import {
 } from "../../src/services/maintenance/partEditing";
 import { saveServiceRecord } from "../../src/services/maintenance/serviceEditing";
 import { decodeMonitorStatus } from "../../src/services/obd/readinessDecoder";
-import { addCalendarDays, getTodayDate } from "../../src/utils/calendarDates";
+import {
+  addCalendarDays,
+  getInstantAtHour,
+  getTodayDate,
+} from "../../src/utils/calendarDates";
 import { MS_PER_DAY } from "../../src/utils/units";
 import { generateTripHealth } from "./carReadings";
 

@@ -21,3 +21,6 @@ export const EXPENSE_CATEGORY_OPTIONS = EXPENSE_CATEGORY_KEYS.map((value) => ({
 
 // Equals the CHECK on expenses.coveredMonthCount. Some registrations last two years.
 export const MAX_COVERED_MONTH_COUNT = 24;
+
+// Admits currencies in which a repair costs hundreds of millions.
+export const MAX_AMOUNT_MINOR = 1e11;

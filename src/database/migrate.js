@@ -5,6 +5,7 @@ import { FEEDBACK_TABLES } from "./migrations/version1/feedbackTables";
 import { HEALTH_TABLES } from "./migrations/version1/healthTables";
 import { MAINTENANCE_TABLES } from "./migrations/version1/maintenanceTables";
 import { PLACE_TABLES } from "./migrations/version1/placeTables";
+import { PREFERENCE_TABLES } from "./migrations/version1/preferenceTables";
 import { REVIEW_TABLES } from "./migrations/version1/reviewTables";
 import { SAMPLE_TABLES } from "./migrations/version1/sampleTables";
 import { TRIP_TABLES } from "./migrations/version1/tripTables";
@@ -23,6 +24,7 @@ const MIGRATIONS = [
     MAINTENANCE_TABLES,
     EXPENSE_TABLES,
     FEEDBACK_TABLES,
+    PREFERENCE_TABLES,
   ].join(""),
 ];
 

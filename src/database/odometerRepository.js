@@ -28,10 +28,26 @@ export const getLatestOdometerReading = (database, { carId, toAt }) =>
     [carId, toAt],
   );
 
-/** Returns the readings on or after the calendar date `fromDate`, oldest first. */
-export const listOdometerReadings = (database, { carId, fromDate }) =>
+/** Returns the oldest reading after `afterAt`, or null. */
+export const getNextOdometerReading = (database, { carId, afterAt }) =>
+  selectRow(
+    database,
+    ODOMETER_READING_TABLE,
+    `SELECT * FROM odometerReadings WHERE carId = ? AND at > ?
+     ORDER BY at LIMIT 1`,
+    [carId, afterAt],
+  );
+
+/**
+ * Returns `{ date, at, odometerMi }` of each day's last reading, oldest first,
+ * from the latest day with a reading before the calendar date `fromDate`.
+ */
+export const listDailyOdometerReadings = (database, { carId, fromDate }) =>
+  // With max(), SQLite takes the bare column odometerMi from the row holding the maximum.
   database.all(
-    `SELECT * FROM odometerReadings WHERE carId = ? AND date >= ?
-     ORDER BY date, at`,
+    `SELECT date, max(at) AS at, odometerMi FROM odometerReadings
+     WHERE carId = ?1 AND date >= coalesce(
+       (SELECT max(date) FROM odometerReadings WHERE carId = ?1 AND date < ?2), ?2)
+     GROUP BY date ORDER BY date`,
     [carId, fromDate],
   );

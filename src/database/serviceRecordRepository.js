@@ -1,4 +1,4 @@
-import { deleteRow, upsertRow } from "./rowMapping";
+import { deleteRow, selectRow, upsertRow } from "./rowMapping";
 
 export const SERVICE_RECORD_TABLE = { name: "serviceRecords" };
 
@@ -23,6 +23,14 @@ export const listServiceRecords = (database, { carId, partId = null, limit }) =>
     `SELECT * FROM serviceRecords
      WHERE carId = ? AND (? IS NULL OR partId = ?) ${NEWEST_FIRST} LIMIT ?`,
     [carId, partId, partId, limit],
+  );
+
+export const getLastService = (database, partId) =>
+  selectRow(
+    database,
+    SERVICE_RECORD_TABLE,
+    `SELECT * FROM serviceRecords WHERE partId = ? ${NEWEST_FIRST} LIMIT 1`,
+    [partId],
   );
 
 /** Returns the newest record of each of the car's parts that has one. */

@@ -2,11 +2,23 @@ import { upsertRow } from "./rowMapping";
 
 const SERVICE_REMINDER_TABLE = { name: "serviceReminders" };
 
-export const saveReminderState = (database, state) =>
-  upsertRow(database, SERVICE_REMINDER_TABLE, state);
+/** Stores `states` and deletes those of all other parts. */
+export const replaceReminderStates = (database, states) =>
+  database.transact(async (transaction) => {
+    await transaction.run(
+      "DELETE FROM serviceReminders WHERE partId NOT IN (SELECT value FROM json_each(?))",
+      [JSON.stringify(states.map(({ partId }) => partId))],
+    );
+    for (const state of states) {
+      await upsertRow(transaction, SERVICE_REMINDER_TABLE, state);
+    }
+  });
 
-export const deleteReminderState = (database, partId) =>
-  database.run("DELETE FROM serviceReminders WHERE partId = ?", [partId]);
+export const deleteReminderStatesBetween = (database, { fromAt, toAt }) =>
+  database.run("DELETE FROM serviceReminders WHERE at BETWEEN ? AND ?", [
+    fromAt,
+    toAt,
+  ]);
 
 export const listReminderStates = (database) =>
   database.all("SELECT * FROM serviceReminders");

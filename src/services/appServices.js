@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { openAppDatabase } from "../database/connection";
 import { createSerialQueue } from "../utils/serialQueue";
+import { rollBackPreferences } from "./backup/dataReplacement";
 import { createDriveController } from "./drive/driveController";
 import { createFeedbackQueue } from "./feedback/feedbackQueue";
 import { reconcileServiceReminders } from "./maintenance/serviceReminders";
@@ -35,6 +36,7 @@ const startAppServices = async (platform) => {
   const database = await openAppDatabase(platform);
   const preferences = await openPreferences(platform.keyValueStorage);
   const storage = { platform, database, preferences };
+  await rollBackPreferences(storage);
   const { refreshStore, refreshDerivedData } = createRefresher(storage);
   const adapterLog = createAdapterLog(platform.clock);
   const drive = createDriveController({

@@ -1,9 +1,12 @@
 import { z } from "zod";
+import { MAX_CALENDAR_DATE } from "./calendarDates";
 import { parseDecimalCandidates } from "./decimalText";
 import { formatNumber } from "./numberFormat";
 
 const MAX_NUMBER_TEXT_LENGTH = 24;
 const DIGIT_GROUP_LENGTH = 3;
+// The first Toyota hybrid was sold in 1997.
+const MIN_FORM_DATE = "1997-01-01";
 
 const roundToDigits = (value, fractionDigits) =>
   Number(value.toFixed(fractionDigits));
@@ -107,3 +110,11 @@ export const buildTextSchema = ({ maxLength, requiredMessage }) =>
       maxLength,
       `Keep it to ${formatNumber(maxLength)} characters or fewer.`,
     );
+
+/** A calendar date from the date picker, whose years are unbounded on iOS. */
+export const formDateSchema = z.iso
+  .date("Choose a date.")
+  .refine(
+    (date) => date >= MIN_FORM_DATE && date <= MAX_CALENDAR_DATE,
+    "Check the year.",
+  );

@@ -34,7 +34,7 @@ const writeTrip = async (database, id, { midpointAt, lastWrite, ...usage }) => {
     await insertTrip(database, { ...trip, ...results });
     return;
   }
-  await insertTrip(database, { ...trip, endAt: null });
+  await insertTrip(database, { ...trip, state: "recording", endAt: null });
   if (lastWrite !== "start") await updateTrip(database, id, results);
   if (lastWrite === "delete") await deleteTrip(database, id);
 };

@@ -3,6 +3,7 @@ import {
   addCalendarMonths,
   countDaysBetween,
   formatLocalTime,
+  getInstantAtHour,
   getLocalDate,
 } from "../../src/utils/calendarDates";
 
@@ -26,4 +27,13 @@ test("addCalendarMonths stops at the end of a shorter month", () => {
 
 test("countDaysBetween is negative when toDate is earlier", () => {
   expect(countDaysBetween("2027-01-10", "2027-01-07")).toBe(-3);
+});
+
+test("getInstantAtHour uses the new offset on the morning of a daylight saving change", () => {
+  const changeAt = Date.parse("2027-03-14T02:00-08:00");
+  const clock = { getUtcOffsetMin: (atMs) => (atMs < changeAt ? -480 : -420) };
+
+  expect(getInstantAtHour(clock, "2027-03-14", 9)).toBe(
+    Date.parse("2027-03-14T09:00-07:00"),
+  );
 });

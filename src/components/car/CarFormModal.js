@@ -6,7 +6,7 @@ import {
   buildCarFormSchema,
   removeCar,
   saveCarChanges,
-} from "../../services/maintenance/carEditing";
+} from "../../services/vehicle/carEditing";
 import { getModelProfile } from "../../services/vehicle/modelTable";
 import { FormModal } from "../common/FormModal";
 import { QuantityField } from "../common/QuantityField";

@@ -1,8 +1,12 @@
 import { migrateDatabase } from "../migrate";
 
-// Checkpoints exist only during a trip, when no backup is made. Triggers rebuild
-// the usage periods as a restore inserts trips.
-const OMITTED_TABLE_NAMES = ["tripCheckpoints", "usagePeriods"];
+// Checkpoints and snapshots exist only during a trip or a restore, when no backup
+// is made. Triggers rebuild the usage periods as a restore inserts trips.
+const OMITTED_TABLE_NAMES = [
+  "tripCheckpoints",
+  "preferenceSnapshots",
+  "usagePeriods",
+];
 
 /** Returns the names of the app's tables in creation order. */
 const listTableNames = async (database) => {

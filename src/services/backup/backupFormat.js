@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_CALENDAR_DATE } from "../../utils/calendarDates";
 import { preferenceSchema } from "../preferences/preferenceSchema";
 
 export const BACKUP_FORMAT = "feathermile-backup";
@@ -10,12 +11,10 @@ export const MAX_VALUE_BYTES = 2e6;
 // The format itself nests four levels deep.
 export const MAX_NESTING_DEPTH = 8;
 
-// Beyond these, adding a service interval or a UTC offset can yield an invalid Date.
-const MAX_DATE = "2999-12-31";
-export const instantSchema = z.int().min(0).max(Date.parse(MAX_DATE));
+export const instantSchema = z.int().min(0).max(Date.parse(MAX_CALENDAR_DATE));
 export const calendarDateSchema = z.iso
   .date()
-  .refine((date) => date <= MAX_DATE);
+  .refine((date) => date <= MAX_CALENDAR_DATE);
 
 /** Returns the preferences that describe this phone, which a restore keeps. */
 export const pickDevicePreferences = ({

@@ -1,5 +1,6 @@
 import { runInMemoryTransaction } from "../../database/backup/memoryTransaction";
 import { getCar, listCars } from "../../database/carRepository";
+import { deleteReminderStatesBetween } from "../../database/serviceReminderRepository";
 import { loadBackupTables } from "./backupLoader";
 import { readBackupHeader } from "./backupReader";
 import { replaceStoredData, resetDerivedData } from "./dataReplacement";
@@ -59,5 +60,10 @@ export const importBackup = (
 export const restoreBackup = (services, options) =>
   runWithExclusiveAccess(services, async () => {
     await importBackup(services, options);
+    // These were pending in the backup, so they may never have been delivered.
+    await deleteReminderStatesBetween(services.database, {
+      fromAt: options.backup.header.createdAt,
+      toAt: services.platform.clock.getTimeMs(),
+    });
     await resetDerivedData(services);
   });

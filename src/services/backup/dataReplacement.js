@@ -4,38 +4,46 @@ import {
   truncateWriteAheadLog,
 } from "../../database/backup/liveSchema";
 import { SCHEMA_VERSION } from "../../database/migrate";
+import {
+  deletePreferenceSnapshot,
+  getPreferenceSnapshot,
+  savePreferenceSnapshot,
+} from "../../database/preferenceSnapshotRepository";
 import { convertDiskFullError } from "./backupErrors";
 import { pickDevicePreferences } from "./backupFormat";
 import { runWithExclusiveAccess } from "./exclusiveAccess";
 
+/** Reverts the preferences of a replaceStoredData call that failed or was killed before its commit. */
+export const rollBackPreferences = async ({ database, preferences }) => {
+  const values = await getPreferenceSnapshot(database);
+  if (values === null) return;
+  await preferences.replace(values);
+  await deletePreferenceSnapshot(database);
+};
+
 /**
  * Replaces the tables and the preferences together, or neither.
- * `replaceTables(transaction)` resolves to the new preferences. Key-value
- * storage cannot join a transaction, so they are written just before the
- * commit and reverted when it fails.
+ * `replaceTables(transaction)` recreates every table and resolves to the new
+ * preferences. Key-value storage cannot join the transaction, so the earlier
+ * preferences are first saved in a table, which the commit leaves empty.
  */
-export const replaceStoredData = async (
-  { database, preferences },
-  replaceTables,
-) => {
-  let valuesToRevert = null;
+export const replaceStoredData = async (services, replaceTables) => {
+  const { database, preferences } = services;
   try {
+    await savePreferenceSnapshot(database, preferences.get());
     await database.transact(async (transaction) => {
       const newValues = await replaceTables(transaction);
-      const currentValues = preferences.get();
       await preferences.replace({
-        ...pickDevicePreferences(currentValues),
+        ...pickDevicePreferences(preferences.get()),
         ...newValues,
       });
-      valuesToRevert = currentValues;
     });
-    valuesToRevert = null;
   } catch (error) {
     throw convertDiskFullError(error);
   } finally {
-    // This frees space for the revert. Its own failure changes no data.
+    // Truncating frees space for the rollback, which the next launch retries.
     await truncateWriteAheadLog(database).catch(() => {});
-    if (valuesToRevert) await preferences.replace(valuesToRevert);
+    await rollBackPreferences(services).catch(() => {});
   }
 };
 

@@ -1,8 +1,10 @@
 import { z } from "zod";
+import { MAX_AMOUNT_MINOR } from "../../constants/expenseCategories";
 import {
   buildNumberSchema,
   buildQuantitySchema,
   buildTextSchema,
+  formDateSchema,
 } from "../../utils/fieldSchemas";
 import { buildOdometerSchema } from "../vehicle/carFieldSchemas";
 
@@ -28,20 +30,21 @@ export const buildPartFormSchema = (formatter) =>
       isOptional: true,
     }),
     intervalMonths: buildNumberSchema({ min: 1, max: 240, isOptional: true }),
-    dueDateOverride: z.iso.date().nullable(),
+    dueDateOverride: formDateSchema.nullable(),
     dueOdometerOverrideMi: buildOdometerSchema(formatter, { isOptional: true }),
   });
 
 export const buildServiceFormSchema = (formatter, todayDate) =>
   z.object({
     partId: z.string("Choose what was done.").nullable(),
-    date: z.iso
-      .date()
-      .refine((date) => date <= todayDate, "Choose today or an earlier day."),
+    date: formDateSchema.refine(
+      (date) => date <= todayDate,
+      "Choose today or an earlier day.",
+    ),
     odometerMi: buildOdometerSchema(formatter, { isOptional: true }),
     costMinor: buildQuantitySchema(formatter, "moneyMinor", {
       min: 0,
-      max: 10_000_000_000,
+      max: MAX_AMOUNT_MINOR,
       isOptional: true,
     }),
     note: buildTextSchema({ maxLength: 400 }),

@@ -1,10 +1,26 @@
 import {
   deleteOdometerEntries,
   getLatestOdometerReading,
+  getNextOdometerReading,
   saveOdometerReading,
 } from "../../database/odometerRepository";
 import { sumTripUsage } from "../../database/tripUsageRepository";
 import { getClockDate } from "../../utils/calendarDates";
+import { MS_PER_DAY } from "../../utils/units";
+
+const MAX_DAILY_DISTANCE_MI = 1000;
+// Drivers round, and copy a service's value from an invoice written hours earlier.
+const MAX_DECREASE_MI = 100;
+
+/** Returns false when the `earlier` or the `later` reading must be mistyped. */
+export const areReadingsConsistent = (earlier, later) => {
+  const distanceMi = later.odometerMi - earlier.odometerMi;
+  const dayCount = Math.max((later.at - earlier.at) / MS_PER_DAY, 1);
+  return (
+    distanceMi >= -MAX_DECREASE_MI &&
+    distanceMi <= MAX_DAILY_DISTANCE_MI * dayCount
+  );
+};
 
 /** Stores `reading`: `{ carId, at, odometerMi, source }` and an optional `serviceRecordId`. */
 export const recordOdometer = ({ database, platform }, reading) =>
@@ -26,6 +42,12 @@ export const enterOdometer = ({ database, platform }, { carId, odometerMi }) =>
     );
   });
 
+/** Returns a reading's `odometerMi` plus the trips from its `at` until `toAt`. */
+const addTripsToReading = async (database, { carId, at, odometerMi }, toAt) => {
+  const usage = await sumTripUsage(database, { carId, fromAt: at, toAt });
+  return odometerMi + usage.distanceMi;
+};
+
 /**
  * Returns `{ odometerMi, source, isEstimate }` at the instant `toAt`, by
  * default after every record: the latest reading plus the trips since.
@@ -37,14 +59,29 @@ export const getOdometer = async (
 ) => {
   const reading = await getLatestOdometerReading(database, { carId, toAt });
   if (!reading) return null;
-  const { distanceMi } = await sumTripUsage(database, {
-    carId,
-    fromAt: reading.at,
-    toAt,
-  });
+  const odometerMi = await addTripsToReading(database, reading, toAt);
   return {
-    odometerMi: reading.odometerMi + distanceMi,
+    odometerMi,
     source: reading.source,
-    isEstimate: distanceMi > 0,
+    isEstimate: odometerMi > reading.odometerMi,
   };
+};
+
+/**
+ * Estimates the odometer at the instant `at`. The distance between the adjacent
+ * readings that no trip recorded is spread evenly over their time span. Returns
+ * null without an earlier reading, or when the two readings are inconsistent.
+ */
+export const estimatePastOdometerMi = async (database, { carId, at }) => {
+  const earlier = await getLatestOdometerReading(database, { carId, toAt: at });
+  if (earlier === null) return null;
+  const recordedMi = await addTripsToReading(database, earlier, at);
+  const later = await getNextOdometerReading(database, { carId, afterAt: at });
+  if (later === null) return recordedMi;
+  if (!areReadingsConsistent(earlier, later)) return null;
+  const unrecordedMi =
+    later.odometerMi - (await addTripsToReading(database, earlier, later.at));
+  return (
+    recordedMi + (unrecordedMi * (at - earlier.at)) / (later.at - earlier.at)
+  );
 };

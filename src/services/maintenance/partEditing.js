@@ -1,10 +1,15 @@
-import { updateServicePartName } from "../../database/serviceRecordRepository";
 import {
+  getLastService,
+  updateServicePartName,
+} from "../../database/serviceRecordRepository";
+import {
+  getWearPart,
   insertWearPart,
   listWearParts,
   updateWearPart,
 } from "../../database/wearPartRepository";
 import { listDefaultParts } from "./defaultParts";
+import { getActiveOverrides } from "./dueOverrides";
 
 export const listMissingDefaultParts = (car, parts) =>
   listDefaultParts(car).filter(
@@ -25,18 +30,35 @@ export const addDefaultParts = ({ database, platform }, car) =>
     }
   });
 
+/** Stores `dueOverrideSetAt`, and clears the expired overrides that it would otherwise reactivate. */
+const restartOverrides = async (database, partId, dueOverrideSetAt) => {
+  const overrides = getActiveOverrides(
+    await getWearPart(database, partId),
+    await getLastService(database, partId),
+  );
+  await updateWearPart(database, partId, { ...overrides, dueOverrideSetAt });
+};
+
 /** Saves the part form's `values` to the part `partId`, or to a new part of `carId` without one. */
 export const saveWearPart = (
   { database, platform },
   { carId, partId, values },
 ) =>
   database.transact(async (transaction) => {
+    const dueOverrideSetAt = platform.clock.getTimeMs();
     if (partId) {
+      if ("dueDateOverride" in values || "dueOdometerOverrideMi" in values)
+        await restartOverrides(transaction, partId, dueOverrideSetAt);
       await updateWearPart(transaction, partId, values);
       await updateServicePartName(transaction, partId, values.name);
     } else {
       const id = platform.createId();
-      await insertWearPart(transaction, { id, carId, ...values });
+      await insertWearPart(transaction, {
+        id,
+        carId,
+        dueOverrideSetAt,
+        ...values,
+      });
     }
   });
 

@@ -7,8 +7,9 @@ import {
   countDaysBetween,
   getTodayDate,
 } from "../../utils/calendarDates";
+import { getActiveOverrides } from "./dueOverrides";
 import { getDueStatus, isServiceDue, REMINDER_LEAD_MI } from "./dueStatus";
-import { getOdometer } from "./odometer";
+import { estimatePastOdometerMi, getOdometer } from "./odometer";
 import { BRAKE_PADS_KEY, estimatePadWear } from "./padWear";
 
 const STATUSES_BY_URGENCY = ["overdue", "dueSoon", "ok", "unknown"];
@@ -23,10 +24,10 @@ const getDueDate = (part, lastService) =>
 const getDueOdometerMi = async (database, part, lastService) => {
   if (part.dueOdometerOverrideMi !== null) return part.dueOdometerOverrideMi;
   if (!lastService || part.intervalMi === null) return null;
-  const { carId, at, odometerMi } = lastService;
-  if (odometerMi !== null) return odometerMi + part.intervalMi;
-  const estimate = await getOdometer(database, { carId, toAt: at });
-  return estimate && estimate.odometerMi + part.intervalMi;
+  const serviceMi =
+    lastService.odometerMi ??
+    (await estimatePastOdometerMi(database, lastService));
+  return serviceMi === null ? null : serviceMi + part.intervalMi;
 };
 
 /** Returns what recorded trips have left of the part's interval, for a service without an odometer value. */
@@ -109,16 +110,17 @@ export const getMaintenancePlan = async ({ database, platform }, car) => {
     getOdometer(database, { carId }),
   ]);
   const schedules = await Promise.all(
-    parts.map((part) =>
-      buildPartSchedule(database, {
+    parts.map((part) => {
+      const lastService =
+        lastServices.find(({ partId }) => partId === part.id) ?? null;
+      return buildPartSchedule(database, {
         car,
-        part,
-        lastService:
-          lastServices.find(({ partId }) => partId === part.id) ?? null,
+        part: { ...part, ...getActiveOverrides(part, lastService) },
+        lastService,
         odometer,
         todayDate,
-      }),
-    ),
+      });
+    }),
   );
   return { odometer, schedules: schedules.sort(compareByUrgency) };
 };

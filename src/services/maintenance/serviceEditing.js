@@ -3,13 +3,13 @@ import {
   saveServiceExpense,
 } from "../../database/expenseRepository";
 import { deleteServiceOdometerReading } from "../../database/odometerRepository";
+import { upsertServiceRecord } from "../../database/serviceRecordRepository";
+import { getWearPart } from "../../database/wearPartRepository";
 import {
-  listLastServices,
-  upsertServiceRecord,
-} from "../../database/serviceRecordRepository";
-import { getWearPart, updateWearPart } from "../../database/wearPartRepository";
-import { getTodayDate } from "../../utils/calendarDates";
-import { getInstantAtHour } from "./localTime";
+  getClockDate,
+  getInstantAtHour,
+  getTodayDate,
+} from "../../utils/calendarDates";
 import { recordOdometer } from "./odometer";
 
 // The time of day that is assumed for a service on an earlier date.
@@ -17,15 +17,21 @@ const SERVICE_HOUR = 12;
 
 export const getServiceTitle = ({ partName }) => partName ?? "Other work";
 
-const getServiceAt = (clock, date, existingRecord) => {
+/** Returns an instant on `date`, not before the wear or due point that the driver entered for `part` on that day. */
+const getServiceAt = (clock, { date, part, existingRecord }) => {
   if (date === existingRecord?.date) return existingRecord.at;
-  return date === getTodayDate(clock)
-    ? clock.getTimeMs()
-    : getInstantAtHour(clock, date, SERVICE_HOUR);
+  if (date === getTodayDate(clock)) return clock.getTimeMs();
+  const entryInstants = [part?.wearSetAt, part?.dueOverrideSetAt].filter(
+    (at) => at && getClockDate(clock, at) === date,
+  );
+  return Math.max(
+    getInstantAtHour(clock, date, SERVICE_HOUR),
+    ...entryInstants,
+  );
 };
 
-const getPartName = async (database, partId, existingRecord) => {
-  if (partId !== null) return (await getWearPart(database, partId)).name;
+const getPartName = (part, existingRecord) => {
+  if (part !== null) return part.name;
   // The record of a deleted part keeps that part's name.
   return existingRecord?.partId === null ? existingRecord.partName : null;
 };
@@ -53,16 +59,6 @@ const syncOdometerReading = (services, { id, carId, at, odometerMi }) =>
         source: "driver",
       });
 
-/** Returns the part to its intervals when `record` is its latest service. */
-const clearDueOverrides = async (database, record) => {
-  const lastServices = await listLastServices(database, record.carId);
-  if (!lastServices.some(({ id }) => id === record.id)) return;
-  await updateWearPart(database, record.partId, {
-    dueDateOverride: null,
-    dueOdometerOverrideMi: null,
-  });
-};
-
 /**
  * Saves the service form's `values` (`partId`, `date`, `odometerMi`,
  * `costMinor`, `note`) over `existingRecord`, or as a new record of `carId`.
@@ -77,13 +73,17 @@ export const saveServiceRecord = (
       ...(existingRecord ?? { id: platform.createId(), carId }),
       ...values,
     };
+    const part = await getWearPart(transaction, fields.partId);
     const record = {
       ...fields,
-      partName: await getPartName(transaction, fields.partId, existingRecord),
-      at: getServiceAt(platform.clock, fields.date, existingRecord),
+      partName: getPartName(part, existingRecord),
+      at: getServiceAt(platform.clock, {
+        date: fields.date,
+        part,
+        existingRecord,
+      }),
     };
     await upsertServiceRecord(transaction, record);
     await syncExpense({ database: transaction, platform }, record);
     await syncOdometerReading({ database: transaction, platform }, record);
-    if (!existingRecord) await clearDueOverrides(transaction, record);
   });

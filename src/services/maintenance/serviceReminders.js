@@ -1,26 +1,21 @@
 import {
-  deleteReminderState,
   listReminderStates,
-  saveReminderState,
+  replaceReminderStates,
 } from "../../database/serviceReminderRepository";
-import { addCalendarDays } from "../../utils/calendarDates";
+import { addCalendarDays, getInstantAtHour } from "../../utils/calendarDates";
 import { createFormatter } from "../../utils/formatter";
-import { MS_PER_MINUTE, MS_PER_SECOND } from "../../utils/units";
+import { MS_PER_MINUTE } from "../../utils/units";
+import { canNotify, hasElapsed, syncReminders } from "../reminderSync";
 import { isServiceDue, REMINDER_LEAD_DAYS } from "./dueStatus";
 import { describeReminder } from "./dueText";
-import { getInstantAtHour } from "./localTime";
 import { listAllPartSchedules } from "./partSchedules";
 
 const REMINDER_ID_PREFIX = "service:";
 const REMINDER_HOUR = 9;
 // Both systems drop a notification dated in the past, so an elapsed reminder moves this far ahead.
 const ELAPSED_REMINDER_DELAY_MS = MS_PER_MINUTE;
-// A reminder this close to its time is left alone: a replacement could be dated in the past.
-const DELIVERY_MARGIN_MS = 5 * MS_PER_SECOND;
 // iOS keeps 64 pending notifications, and the weekly reviews need some.
 const MAX_PENDING_COUNT = 50;
-
-const getReminderId = (partId) => `${REMINDER_ID_PREFIX}${partId}`;
 
 /** Returns a key that changes when a service or an edit moves the part's due point, but not as the car is driven. */
 const getCycleKey = ({ part, lastService, dueDate }) =>
@@ -32,73 +27,47 @@ const getCycleKey = ({ part, lastService, dueDate }) =>
     part.wearSetAt,
   ].join("|");
 
-const isDelivered = (state, clock) =>
-  state.at <= clock.getTimeMs() + DELIVERY_MARGIN_MS;
-
-/** Returns when to remind of `schedule`, or null for never. `state` is its stored state in this cycle, if any. */
-const getReminderAt = (schedule, state, clock) => {
-  if (state && isDelivered(state, clock)) return state.at;
+/**
+ * Returns when to remind of `schedule`, or null for never. `storedState` is
+ * its state in this cycle, if any. That counts only while the part is due, so a
+ * reminder caused by a mistyped odometer does not suppress the real one.
+ */
+const getReminderAt = (schedule, storedState, clock) => {
   if (isServiceDue(schedule)) {
     const earliestAt = clock.getTimeMs() + ELAPSED_REMINDER_DELAY_MS;
-    return Math.min(state?.at ?? Infinity, earliestAt);
+    return Math.min(storedState?.at ?? Infinity, earliestAt);
   }
   if (schedule.dueDate === null) return null;
   const reminderDate = addCalendarDays(schedule.dueDate, -REMINDER_LEAD_DAYS);
   return getInstantAtHour(clock, reminderDate, REMINDER_HOUR);
 };
 
-/** Returns `{ schedule, state }` for each part's reminder in its current cycle, earliest first. */
+/** Returns `{ schedule, state }` for the elapsed and the earliest pending reminders of the current cycles. */
 const planReminders = async (services, storedStates) => {
-  const { platform, preferences } = services;
-  if (!preferences.get().isServiceReminderEnabled) return [];
-  if ((await platform.permissions.getStatus("notifications")) !== "granted")
-    return [];
-
-  return (await listAllPartSchedules(services))
+  const { clock } = services.platform;
+  const plans = (await listAllPartSchedules(services))
     .map((schedule) => {
       const partId = schedule.part.id;
       const cycleKey = getCycleKey(schedule);
       const storedState = storedStates.find(
         (state) => state.partId === partId && state.cycleKey === cycleKey,
       );
-      const at = getReminderAt(schedule, storedState, platform.clock);
+      const at = getReminderAt(schedule, storedState, clock);
       return { schedule, state: { partId, cycleKey, at } };
     })
     .filter(({ state }) => state.at !== null)
     .sort((first, second) => first.state.at - second.state.at);
+  const elapsedPlans = plans.filter(({ state }) => hasElapsed(state, clock));
+  return plans.slice(0, elapsedPlans.length + MAX_PENDING_COUNT);
 };
 
-/** Cancels the reminders of parts outside `partIds`, and forgets those that were never delivered. */
-const cancelOtherReminders = async (
-  { database, platform },
-  { partIds, storedStates },
-) => {
-  const { clock, reminderScheduler } = platform;
-  const reminderIds = partIds.map(getReminderId);
-  for (const { id } of await reminderScheduler.listScheduled()) {
-    if (id.startsWith(REMINDER_ID_PREFIX) && !reminderIds.includes(id))
-      await reminderScheduler.cancel(id);
-  }
-  for (const state of storedStates) {
-    if (!partIds.includes(state.partId) && !isDelivered(state, clock))
-      await deleteReminderState(database, state.partId);
-  }
-};
-
-const scheduleReminder = async (
-  { database, platform, preferences },
-  { schedule, state },
-) => {
-  const { car, part } = schedule;
-  await platform.reminderScheduler.schedule({
-    id: getReminderId(part.id),
-    at: state.at,
-    title: `${car.nickname}: ${part.name}`,
-    body: describeReminder(schedule, createFormatter(preferences.get())),
-    target: { screen: "Maintenance", carId: car.id },
-  });
-  await saveReminderState(database, state);
-};
+const buildReminder = ({ schedule, state }, formatter) => ({
+  id: `${REMINDER_ID_PREFIX}${state.partId}`,
+  at: state.at,
+  title: `${schedule.car.nickname}: ${schedule.part.name}`,
+  body: describeReminder(schedule, formatter),
+  target: { screen: "Maintenance", carId: schedule.car.id },
+});
 
 /**
  * Makes the phone's scheduled service reminders match the stored parts: one
@@ -106,22 +75,18 @@ const scheduleReminder = async (
  * delivered is not scheduled again.
  */
 export const reconcileServiceReminders = async (services) => {
-  const { clock } = services.platform;
-  const storedStates = await listReminderStates(services.database);
-  const reminders = await planReminders(services, storedStates);
-  const deliveredReminders = reminders.filter(({ state }) =>
-    isDelivered(state, clock),
-  );
-  const pendingReminders = reminders
-    .filter((reminder) => !deliveredReminders.includes(reminder))
-    .slice(0, MAX_PENDING_COUNT);
+  const { database, platform, preferences } = services;
+  const storedStates = await listReminderStates(database);
+  const isEnabled = await canNotify(services, "isServiceReminderEnabled");
+  const plans = isEnabled ? await planReminders(services, storedStates) : [];
+  const states = isEnabled
+    ? plans.map(({ state }) => state)
+    : storedStates.filter((state) => hasElapsed(state, platform.clock));
 
-  // Android delivers late, so a reminder whose time has passed is not cancelled.
-  const partIds = [...deliveredReminders, ...pendingReminders].map(
-    ({ state }) => state.partId,
-  );
-  await cancelOtherReminders(services, { partIds, storedStates });
-  for (const reminder of pendingReminders) {
-    await scheduleReminder(services, reminder);
-  }
+  const formatter = createFormatter(preferences.get());
+  await syncReminders(platform, {
+    idPrefix: REMINDER_ID_PREFIX,
+    reminders: plans.map((plan) => buildReminder(plan, formatter)),
+  });
+  await replaceReminderStates(database, states);
 };

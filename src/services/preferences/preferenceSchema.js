@@ -23,5 +23,3 @@ export const preferenceSchema = z.object({
     .nullable()
     .default(null),
 });
-
-export const DEFAULT_PREFERENCES = preferenceSchema.parse({});

@@ -1,6 +1,9 @@
-import { addCalendarDays, getLocalDate } from "../../utils/calendarDates";
+import {
+  addCalendarDays,
+  getInstantAtHour,
+  getLocalDate,
+} from "../../utils/calendarDates";
 import { MS_PER_HOUR } from "../../utils/units";
-import { getInstantAtHour } from "../maintenance/localTime";
 
 // A review week runs from Sunday 18:00 to Sunday 18:00 local time. Its
 // `weekStart` is the calendar date of the first of those Sundays.

@@ -1,3 +1,4 @@
+import { getAppServices } from "../../../src/services/appServices";
 import { importBackup } from "../../../src/services/backup/backupRestore";
 import {
   BACKUP_TEXT,
@@ -78,6 +79,28 @@ test("a failure of any one storage call leaves the tables and settings unchanged
       "setItem preferences",
       "execAsync COMMIT",
     ]),
+  );
+});
+
+test("a launch after a kill just before the commit has the earlier settings", async () => {
+  const { platform, preferences } = services;
+  const handle = await platform.openDatabase("feathermile.db");
+  const { execAsync } = handle;
+  const killed = new Promise((resolve) => {
+    handle.execAsync = (sql) =>
+      sql === "COMMIT" && preferences.get().unitSystem === "us"
+        ? new Promise(() => resolve())
+        : execAsync(sql);
+  });
+  restoreContent(services, BACKUP_TEXT);
+  await killed;
+  handle.execAsync = execAsync;
+  await execAsync("ROLLBACK");
+
+  const relaunchedServices = await getAppServices({ ...platform });
+
+  expect(relaunchedServices.preferences.get()).toEqual(
+    expectedData.preferences,
   );
 });
 

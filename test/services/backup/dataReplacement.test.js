@@ -1,16 +1,19 @@
 import { createVirtualClock } from "../../../dev/fakes/virtualClock";
 import { createAdapterSimulator } from "../../../dev/simulator/adapterSimulator";
 import { GENERATED_VEHICLES } from "../../../dev/simulator/generatedVehicles";
+import { insertTrip } from "../../../src/database/tripRepository";
 import { getAppServices } from "../../../src/services/appServices";
 import { exportBackup } from "../../../src/services/backup/backupExport";
 import { restoreBackup } from "../../../src/services/backup/backupRestore";
 import { deleteAllData } from "../../../src/services/backup/dataReplacement";
 import { runWithExclusiveAccess } from "../../../src/services/backup/exclusiveAccess";
-import { DEFAULT_PREFERENCES } from "../../../src/services/preferences/preferenceSchema";
+import { preferenceSchema } from "../../../src/services/preferences/preferenceSchema";
+import { MS_PER_DAY } from "../../../src/utils/units";
 import {
   BACKUP_TEXT,
   createFixturePlatform,
 } from "../../helpers/backupFixtures";
+import { buildTrip } from "../../helpers/builders";
 import { inspectContent } from "./restoreContent";
 
 const CONNECTION_TIME_MS = 30_000;
@@ -53,7 +56,7 @@ describe("deleteAllData", () => {
 
     await platform.clock.runUntilSettled(deleteAllData(services));
 
-    expect(services.preferences.get()).toEqual(DEFAULT_PREFERENCES);
+    expect(services.preferences.get()).toEqual(preferenceSchema.parse({}));
   });
 
   test("cancels every reminder", async () => {
@@ -96,6 +99,26 @@ test("restoreBackup schedules the reminders of the restored data", async () => {
   });
 
   expect(await listReminderIds()).toContain(serviceReminderIds[0]);
+});
+
+test("restoreBackup schedules a reminder that became due after the backup was made", async () => {
+  const { id, at } = platform.reminderScheduler.scheduledReminders.at(-1);
+  await deleteAllData(services);
+  platform.clock.jumpWallTime(at + MS_PER_DAY - platform.clock.getTimeMs());
+
+  await restoreBackup(services, {
+    backup: await inspectContent(services, BACKUP_TEXT),
+  });
+
+  expect(await listReminderIds()).toContain(id);
+});
+
+test("exportBackup refuses while an ended trip is not yet closed", async () => {
+  const { database } = services;
+  const { id: carId } = await database.get("SELECT id FROM cars");
+  await insertTrip(database, buildTrip({ carId, state: "recording" }));
+
+  await expect(exportBackup(services)).rejects.toThrow("still being saved");
 });
 
 test("exportBackup on a full disk shares no file and records no backup", async () => {

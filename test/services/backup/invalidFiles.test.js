@@ -124,6 +124,12 @@ test.each([
   ["expenses", { carId: "unknown" }, "missing from “cars”"],
   ["trips", { startAt: 9e15 }, "invalid “startAt”"],
   ["trips", { utcOffsetMin: 1e12 }, "invalid “utcOffsetMin”"],
+  ["trips", { endAt: null }, "invalid “endAt”"],
+  [
+    "batteryReadings",
+    { moduleVoltages: null, weakModuleIndex: 2 },
+    "invalid “moduleVoltages”",
+  ],
   ["tripGeometries", { routePoints: "[{" }, "invalid “routePoints”"],
   ["weeklyReviews", { causes: "{}" }, "invalid “causes”"],
   ["samples", { rows: "[[1.5]]" }, "invalid “rows”"],

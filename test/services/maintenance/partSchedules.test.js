@@ -1,14 +1,16 @@
-import { listOdometerReadings } from "../../../src/database/odometerRepository";
-import {
-  enterOdometer,
-  getOdometer,
-} from "../../../src/services/maintenance/odometer";
+import { deleteServiceRecord } from "../../../src/database/serviceRecordRepository";
+import { enterOdometer } from "../../../src/services/maintenance/odometer";
 import {
   BRAKE_PADS_KEY,
   PAD_LIFE_ENERGY_KJ,
 } from "../../../src/services/maintenance/padWear";
-import { setPadWear } from "../../../src/services/maintenance/partEditing";
+import {
+  saveWearPart,
+  setPadWear,
+} from "../../../src/services/maintenance/partEditing";
 import { getMaintenancePlan } from "../../../src/services/maintenance/partSchedules";
+import { saveServiceRecord } from "../../../src/services/maintenance/serviceEditing";
+import { MS_PER_DAY } from "../../../src/utils/units";
 import { buildCar } from "../../helpers/builders";
 import {
   CAR_ID,
@@ -19,7 +21,7 @@ import {
   OIL_PART_ID,
 } from "../../helpers/carRecords";
 
-// The virtual clock stands at 2027-01-06T17:00Z.
+// The virtual clock starts at 2027-01-06T17:00Z.
 let services;
 
 beforeEach(async () => {
@@ -34,9 +36,6 @@ const getSchedule = async (partId = OIL_PART_ID) => {
 
 const setOdometer = (odometerMi) =>
   enterOdometer(services, { carId: CAR_ID, odometerMi });
-
-const getOdometerMi = async () =>
-  (await getOdometer(services.database, { carId: CAR_ID })).odometerMi;
 
 describe("due status", () => {
   test("is unknown without a service record", async () => {
@@ -102,53 +101,81 @@ describe("due status", () => {
     expect((await getSchedule()).dueOdometerMi).toBe(60_000);
   });
 
-  test("uses dueDateOverride before any service", async () => {
-    await insertPart(services, { id: "wipers", dueDateOverride: "2027-01-16" });
+  test("interpolates the odometer of a service between two distant readings", async () => {
+    // 20 mi a day, none of them recorded.
+    await logService(services, {
+      partId: null,
+      date: "2024-12-01",
+      odometerMi: 30_000,
+    });
+    await logService(services, { date: "2026-12-01" });
+    await logService(services, {
+      partId: null,
+      date: "2026-12-31",
+      odometerMi: 45_200,
+    });
 
-    expect((await getSchedule("wipers")).remainingDays).toBe(10);
-  });
-
-  test("returns to the interval once a service is logged", async () => {
-    await insertPart(services, { id: "wipers", dueDateOverride: "2027-01-16" });
-    await logService(services, { partId: "wipers", date: "2027-01-06" });
-
-    expect((await getSchedule("wipers")).dueDate).toBe("2028-01-06");
+    expect((await getSchedule()).remainingMi).toBeCloseTo(10_000 - 30 * 20);
   });
 });
 
-describe("odometer", () => {
-  test("adds only the trips after the driver's entry", async () => {
-    await insertTripAt(services, "2027-01-05", { distanceMi: 40 });
-    await setOdometer(50_000);
-    await insertTripAt(services, "2027-01-07", { distanceMi: 25 });
+describe("a due date that the driver sets", () => {
+  const editPart = (values) =>
+    saveWearPart(services, {
+      partId: OIL_PART_ID,
+      values: { name: "Oil change", ...values },
+    });
 
-    expect(await getOdometerMi()).toBe(50_025);
+  beforeEach(() => editPart({ dueDateOverride: "2027-01-16" }));
+
+  test("applies before any service", async () => {
+    expect((await getSchedule()).remainingDays).toBe(10);
   });
 
-  test("replaces an entry of the same day", async () => {
-    await setOdometer(500_000);
-    await setOdometer(50_000);
+  test("expires when the next service is logged", async () => {
+    await logService(services, { date: "2027-01-06" });
 
-    expect(
-      await listOdometerReadings(services.database, {
-        carId: CAR_ID,
-        fromDate: "2027-01-01",
-      }),
-    ).toMatchObject([{ odometerMi: 50_000 }]);
+    expect((await getSchedule()).dueDate).toBe("2028-01-06");
   });
 
-  test("adds a trip that had just begun at the entry", async () => {
-    await setOdometer(50_000);
-    await insertTripAt(services, "2027-01-06T16:59Z", { distanceMi: 25 });
+  test("still applies after an older service is added to the history", async () => {
+    await logService(services, { date: "2026-07-01" });
 
-    expect(await getOdometerMi()).toBe(50_025);
+    expect((await getSchedule()).dueDate).toBe("2027-01-16");
   });
 
-  test("omits a trip that was about to end at the entry", async () => {
-    await setOdometer(50_000);
-    await insertTripAt(services, "2027-01-06T16:41Z", { distanceMi: 25 });
+  test("applies again when the service that ended it is deleted", async () => {
+    await logService(services, { date: "2027-01-06" });
+    const { lastService } = await getSchedule();
 
-    expect(await getOdometerMi()).toBe(50_000);
+    await deleteServiceRecord(services.database, lastService.id);
+
+    expect((await getSchedule()).dueDate).toBe("2027-01-16");
+  });
+
+  test("expires when a service is moved to the part", async () => {
+    await logService(services, { partId: null, date: "2027-01-06" });
+
+    await saveServiceRecord(services, {
+      existingRecord: await services.database.get(
+        "SELECT * FROM serviceRecords",
+      ),
+      values: { partId: OIL_PART_ID },
+    });
+
+    expect((await getSchedule()).dueDate).toBe("2028-01-06");
+  });
+
+  test("stays expired when a due odometer is set later", async () => {
+    await logService(services, { date: "2027-01-06" });
+    await services.platform.clock.advance(MS_PER_DAY);
+
+    await editPart({ dueOdometerOverrideMi: 70_000 });
+
+    expect(await getSchedule()).toMatchObject({
+      dueDate: "2028-01-06",
+      dueOdometerMi: 70_000,
+    });
   });
 });
 
@@ -192,6 +219,14 @@ describe("pad wear", () => {
 
   test("resets to 0 on a brake pad service", async () => {
     await setPadWear(services, { partId: "pads", wearPct: 85 });
+    await logService(services, { partId: "pads", date: "2027-01-06" });
+
+    expect((await getSchedule("pads")).wearPct).toBe(0);
+  });
+
+  test("resets on a service of the day of the wear entry that is logged a day later", async () => {
+    await setPadWear(services, { partId: "pads", wearPct: 85 });
+    await services.platform.clock.advance(MS_PER_DAY);
     await logService(services, { partId: "pads", date: "2027-01-06" });
 
     expect((await getSchedule("pads")).wearPct).toBe(0);

@@ -1,5 +1,6 @@
 import { deleteCar } from "../../../src/database/carRepository";
 import { deleteWearPart } from "../../../src/database/wearPartRepository";
+import { enterOdometer } from "../../../src/services/maintenance/odometer";
 import { reconcileServiceReminders } from "../../../src/services/maintenance/serviceReminders";
 import { MS_PER_DAY, MS_PER_MINUTE } from "../../../src/utils/units";
 import {
@@ -68,12 +69,26 @@ describe("the 500 mi rule", () => {
     ]);
   });
 
-  test("words the distance in the user's units", async () => {
+  test("formats the distance in the user's units", async () => {
     await services.preferences.update({ unitSystem: "metric" });
     await insertTripAt(services, "2027-01-06", { distanceMi: 1 });
 
     expect(await reconcileReminders()).toMatchObject([
       { body: "Due in 805 km." },
+    ]);
+  });
+
+  test("reminds again after a mistyped odometer caused a false reminder", async () => {
+    await enterOdometer(services, { carId: CAR_ID, odometerMi: 590_000 });
+    await reconcileReminders();
+    await services.platform.clock.advance(5 * MS_PER_MINUTE);
+    await enterOdometer(services, { carId: CAR_ID, odometerMi: 59_000 });
+    await reconcileReminders();
+
+    await insertTripAt(services, "2027-01-07", { distanceMi: 500 });
+
+    expect(await reconcileReminders()).toMatchObject([
+      { body: "Due in 500 mi." },
     ]);
   });
 
@@ -161,6 +176,7 @@ test("schedules only the 50 earliest of 71 reminders", async () => {
     await insertPart(services, {
       id: `part-${index}`,
       dueDateOverride: "2028-01-01",
+      dueOverrideSetAt: 0,
     });
   }
   await logService(services, { date: "2026-03-15" });

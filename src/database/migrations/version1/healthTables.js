@@ -13,7 +13,9 @@ CREATE TABLE batteryReadings (
   temperatureBandC INTEGER,
   moduleType TEXT CHECK (moduleType IN ('block', 'cell')),
   moduleVoltages TEXT,
-  weakModuleIndex INTEGER CHECK (weakModuleIndex >= 0)
+  weakModuleIndex INTEGER CHECK (weakModuleIndex >= 0),
+  CHECK (moduleType IS NOT NULL OR moduleVoltages IS NULL),
+  CHECK (moduleVoltages IS NOT NULL OR weakModuleIndex IS NULL)
 ) STRICT;
 CREATE INDEX resistanceReadingsByCar ON batteryReadings (carId, at)
   WHERE resistanceMOhm IS NOT NULL;

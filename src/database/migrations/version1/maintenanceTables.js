@@ -8,13 +8,16 @@ CREATE TABLE wearParts (
   name TEXT NOT NULL,
   intervalMi REAL CHECK (intervalMi > 0),
   intervalMonths INTEGER CHECK (intervalMonths BETWEEN 1 AND 240),
-  -- The overrides replace the intervals until the next service is logged.
+  -- The overrides replace the intervals until a service after dueOverrideSetAt.
   dueDateOverride TEXT
     CHECK (dueDateOverride IS date(dueDateOverride, '+0 days')),
   dueOdometerOverrideMi REAL CHECK (dueOdometerOverrideMi >= 0),
+  dueOverrideSetAt INTEGER,
   -- The wear that the driver entered at wearSetAt.
   wearPct REAL CHECK (wearPct BETWEEN 0 AND 100),
   wearSetAt INTEGER,
+  CHECK (dueOverrideSetAt IS NOT NULL
+    OR (dueDateOverride IS NULL AND dueOdometerOverrideMi IS NULL)),
   CHECK ((wearPct IS NULL) = (wearSetAt IS NULL)),
   UNIQUE (carId, templateKey)
 ) STRICT;

@@ -23,7 +23,7 @@ CREATE TABLE trips (
   mpg REAL,
   baselineGal REAL,
   evShare REAL CHECK (evShare BETWEEN 0 AND 1),
-  avgSpeedMph REAL,
+  avgSpeedMph REAL CHECK (avgSpeedMph >= 0),
   avgAmbientC REAL,
   warmupSec INTEGER,
   acSec INTEGER,
@@ -47,7 +47,9 @@ CREATE TABLE trips (
   startLat REAL,
   startLng REAL,
   endLat REAL,
-  endLng REAL
+  endLng REAL,
+  CHECK (endAt IS NOT NULL OR state = 'recording'),
+  CHECK (distanceMi IS NOT NULL OR state = 'recording')
 ) STRICT;
 CREATE INDEX tripsByCarAndStart ON trips (carId, startAt);
 CREATE INDEX tripsByCarAndDate ON trips (carId, localDate, startAt);

@@ -1,14 +1,14 @@
 import { z } from "zod";
 import { deleteCar, updateCar } from "../../database/carRepository";
 import { UserError } from "../../utils/userError";
-import { recalculateBaselines } from "../trips/baseline";
+import { enterOdometer } from "../maintenance/odometer";
+import { saveReferenceMpg } from "../trips/baseline";
 import {
   buildOdometerSchema,
   buildReferenceMpgSchema,
   buildTankSizeSchema,
   nicknameSchema,
-} from "../vehicle/carFieldSchemas";
-import { enterOdometer } from "./odometer";
+} from "./carFieldSchemas";
 
 /** `ratedMpg` is the model's rating. A model without one needs the driver's reference. */
 export const buildCarFormSchema = (formatter, { ratedMpg }) =>
@@ -24,11 +24,15 @@ export const buildCarFormSchema = (formatter, { ratedMpg }) =>
 /** Saves `changes`, the edited fields of the car form, in one transaction. */
 export const saveCarChanges = ({ database, platform }, { car, changes }) =>
   database.transact(async (transaction) => {
-    const editedCar = { ...car, ...changes };
-    const { nickname, tankGal, referenceMpg, odometerMi = null } = editedCar;
-    await updateCar(transaction, car.id, { nickname, tankGal, referenceMpg });
+    const {
+      nickname,
+      tankGal,
+      referenceMpg,
+      odometerMi = null,
+    } = { ...car, ...changes };
+    await updateCar(transaction, car.id, { nickname, tankGal });
     if (referenceMpg !== car.referenceMpg)
-      await recalculateBaselines(transaction, editedCar);
+      await saveReferenceMpg(transaction, car, referenceMpg);
     if (odometerMi === null) return;
     await enterOdometer(
       { database: transaction, platform },
