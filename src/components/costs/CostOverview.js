@@ -17,11 +17,11 @@ const getChangeIconProps = (differenceMinor = 0) => {
 export const CostOverview = ({ carId, overview, onAddExpense }) => {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { months, averageMonth, monthlyChange, forecast } = overview;
+  const { trackedMonths, averageMonth, monthlyChange, forecast } = overview;
 
   return (
     <>
-      <TrueCostCard averageMonth={averageMonth} months={months} />
+      <TrueCostCard averageMonth={averageMonth} months={trackedMonths} />
       <ExpenseActions onAddExpense={onAddExpense} />
       <ListRow
         {...getChangeIconProps(monthlyChange?.differenceMinor)}
@@ -32,7 +32,7 @@ export const CostOverview = ({ carId, overview, onAddExpense }) => {
         onPress={() => navigation.navigate("MonthlyCosts", { carId })}
       />
       <SectionHeader title={`Cost per ${getDistanceUnitName(formatter)}`} />
-      <CostPerMileCard averageMonth={averageMonth} months={months} />
+      <CostPerMileCard averageMonth={averageMonth} months={trackedMonths} />
       <SectionHeader title="12-month forecast" />
       <ForecastCard forecast={forecast} />
     </>

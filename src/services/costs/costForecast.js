@@ -2,8 +2,9 @@ import { mean, sum } from "simple-statistics";
 import { addCalendarMonths } from "../../utils/calendarDates";
 import { calculateFuelCostMinor, calculateMpg } from "../trips/economy";
 import {
-  buildAccrual,
   getMonthIndex,
+  isPremium,
+  listPolicies,
   MONTHS_PER_YEAR,
   sumAccruals,
 } from "./accrual";
@@ -13,15 +14,13 @@ const DAYS_PER_YEAR = 365;
 // Without this floor, one long first trip would be projected onto every day of the year.
 const MIN_MILEAGE_DAY_COUNT = 7;
 
-/** Returns the months begun from `firstDate` to `todayDate`, at most 12. */
+/** Returns the months begun from `firstDate` to `todayDate`, from 1 to 12. */
 const countObservedMonths = (firstDate, todayDate) => {
   const monthDifference = getMonthIndex(todayDate) - getMonthIndex(firstDate);
   const hasBegunAnotherMonth =
     addCalendarMonths(firstDate, monthDifference) <= todayDate;
-  return Math.min(
-    monthDifference + Number(hasBegunAnotherMonth),
-    MONTHS_PER_YEAR,
-  );
+  const monthCount = monthDifference + Number(hasBegunAnotherMonth);
+  return Math.min(Math.max(monthCount, 1), MONTHS_PER_YEAR);
 };
 
 /** Returns `{ yearlyDistanceMi, mpg, fuelPriceMilli, amountMinor }`, or null without a recent MPG. */
@@ -38,72 +37,56 @@ const projectFuel = (recentUsage, fuelPriceMilli) => {
 };
 
 /**
- * Moves the start of each of `accruals`, oldest first, that renews no earlier
- * one back to the first covered month, by less than its own length. A second
- * annual tax is then forecast in full from the day it is entered. An accrual
- * can be renewed once, from its last month on.
+ * Returns the summed monthly means of `policies` over the last 12 months. A
+ * policy's mean starts at its first month. It omits the months that no policy
+ * covers, and the current month until that is paid.
  */
-const backdateAdditionalAccruals = (accruals) => {
-  let renewalCount = 0;
-  return accruals.map((accrual) => {
-    const renewableCount = accruals.filter(
-      ({ firstMonthIndex, lastMonthIndex }) =>
-        firstMonthIndex < accrual.firstMonthIndex &&
-        lastMonthIndex <= accrual.firstMonthIndex,
-    ).length;
-    if (renewalCount === renewableCount) {
-      const { firstMonthIndex, lastMonthIndex } = accrual;
-      const earliestMonthIndex =
-        firstMonthIndex - (lastMonthIndex - firstMonthIndex);
-      return {
-        ...accrual,
-        firstMonthIndex: Math.max(
-          earliestMonthIndex,
-          accruals[0].firstMonthIndex,
-        ),
-      };
-    }
-    renewalCount += 1;
-    return accrual;
-  });
-};
+const calculatePremiumMean = (policies, todayDate) => {
+  const currentMonthIndex = getMonthIndex(todayDate);
+  const coveredMonthIndexes = Array.from(
+    { length: MONTHS_PER_YEAR },
+    (_, offset) => currentMonthIndex - offset,
+  ).filter((monthIndex) => sumAccruals(policies.flat(), monthIndex) > 0);
 
-/** Returns the monthly mean of `premiums` over those of the last 12 months that they cover. */
-const calculatePremiumMean = (premiums, todayDate) => {
-  const accruals = backdateAdditionalAccruals(premiums.map(buildAccrual));
-  const monthlyCostsMinor = Array.from({ length: MONTHS_PER_YEAR }, (_, age) =>
-    sumAccruals(accruals, getMonthIndex(todayDate) - age),
-  ).filter((costMinor) => costMinor > 0);
-  return monthlyCostsMinor.length > 0 ? mean(monthlyCostsMinor) : 0;
+  const calculatePolicyMean = (policy) => {
+    const lastMonthIndex = Math.max(
+      policy.at(-1).lastMonthIndex,
+      currentMonthIndex - 1,
+    );
+    const monthlyCostsMinor = coveredMonthIndexes
+      .filter(
+        (index) =>
+          index >= policy[0].firstMonthIndex && index <= lastMonthIndex,
+      )
+      .map((index) => sumAccruals(policy, index));
+    return monthlyCostsMinor.length > 0 ? mean(monthlyCostsMinor) : 0;
+  };
+  return sum(policies.map(calculatePolicyMean));
 };
 
 /** Returns the trailing-12-month monthly mean of `expenses`, all of one category. */
-const calculateMonthlyMean = (expenses, { todayDate, observedMonthCount }) => {
+const calculateMonthlyMean = (expenses, { firstDate, todayDate }) => {
   const yearAgoDate = addCalendarMonths(todayDate, -MONTHS_PER_YEAR);
   const oneOffAmountsMinor = expenses
-    .filter(
-      ({ coveredMonthCount, date }) => !coveredMonthCount && date > yearAgoDate,
-    )
+    .filter((expense) => !isPremium(expense) && expense.date > yearAgoDate)
     .map(({ amountMinor }) => amountMinor);
-  const premiums = expenses.filter(
-    ({ coveredMonthCount }) => coveredMonthCount,
-  );
   return (
-    sum(oneOffAmountsMinor) / observedMonthCount +
-    calculatePremiumMean(premiums, todayDate)
+    sum(oneOffAmountsMinor) / countObservedMonths(firstDate, todayDate) +
+    calculatePremiumMean(listPolicies(expenses), todayDate)
   );
 };
 
 /**
  * Returns the cost of the next 12 months as `{ amountsMinor, totalMinor,
  * observedMonthCount, fuelProjection }`. `firstDate` is the car's first record.
- * Without a `fuelProjection`, fuel is forecast like any other category.
+ * Without a `fuelProjection`, fuel is averaged from `firstFuelDate`, if any.
  */
 export const forecastCosts = ({
   expenses,
   recentUsage,
   fuelPriceMilli,
   firstDate,
+  firstFuelDate,
   todayDate,
 }) => {
   const observedMonthCount = countObservedMonths(firstDate, todayDate);
@@ -113,7 +96,11 @@ export const forecastCosts = ({
       return fuelProjection.amountMinor;
     const monthlyMeanMinor = calculateMonthlyMean(
       expenses.filter((expense) => expense.category === category),
-      { todayDate, observedMonthCount },
+      {
+        firstDate:
+          category === "fuel" ? (firstFuelDate ?? firstDate) : firstDate,
+        todayDate,
+      },
     );
     return monthlyMeanMinor * MONTHS_PER_YEAR;
   });

@@ -31,12 +31,13 @@ const getRecentPeriod = (firstTripDate, todayDate) => ({
 });
 
 /**
- * Returns `{ months, averageMonth, monthlyChange, forecast }` of the car over the
- * last 12 months, or null when it has neither an expense nor a trip.
+ * Returns `{ months, trackedMonths, averageMonth, monthlyChange, forecast }` of
+ * the car over the last 12 months, or null when it has neither an expense nor a
+ * trip. `trackedMonths` start at the first trip or fuel expense, if there is one.
  */
 export const getCostOverview = async ({ database, platform }, carId) => {
-  const bounds = await getRecordDateBounds(database, carId);
-  const { firstExpenseDate, firstTripDate } = bounds;
+  const { firstExpenseDate, firstTripDate, firstFuelDate, lastFuelDate } =
+    await getRecordDateBounds(database, carId);
   if (firstExpenseDate === null && firstTripDate === null) return null;
 
   const todayDate = getTodayDate(platform.clock);
@@ -47,7 +48,7 @@ export const getCostOverview = async ({ database, platform }, carId) => {
   ]);
   const [recentUsage, ...monthUsages] = await measurePeriodUsage(database, {
     carId,
-    bounds,
+    fuelSpan: { fromDate: firstFuelDate, toDate: lastFuelDate },
     periods: [
       getRecentPeriod(firstTripDate, todayDate),
       ...listMonthPeriods(firstDate, todayDate),
@@ -57,19 +58,28 @@ export const getCostOverview = async ({ database, platform }, carId) => {
     carId,
     fromDate: addCalendarMonths(todayDate, -MONTHS_PER_YEAR),
   });
-
   const { fuelPriceMilli } = await getCar(database, carId);
 
-  const months = calculateMonthlyCosts(monthUsages, expenses);
+  const [trackedFromDate = firstDate] = sortKnownDates([
+    firstTripDate,
+    firstFuelDate,
+  ]).filter((date) => date <= todayDate);
+  const months = calculateMonthlyCosts(monthUsages, {
+    expenses,
+    trackedFromDate,
+  });
+  const trackedMonths = months.filter(({ isTracked }) => isTracked);
   return {
     months,
-    averageMonth: calculateAverageMonth(months),
-    monthlyChange: calculateMonthlyChange(months),
+    trackedMonths,
+    averageMonth: calculateAverageMonth(trackedMonths),
+    monthlyChange: calculateMonthlyChange(trackedMonths),
     forecast: forecastCosts({
       expenses,
       recentUsage,
       fuelPriceMilli,
       firstDate,
+      firstFuelDate,
       todayDate,
     }),
   };

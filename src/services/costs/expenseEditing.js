@@ -2,6 +2,7 @@ import { z } from "zod";
 import {
   EXPENSE_CATEGORIES,
   EXPENSE_CATEGORY_KEYS,
+  MAX_AMOUNT_MINOR,
   MAX_COVERED_MONTH_COUNT,
 } from "../../constants/expenseCategories";
 import {
@@ -9,10 +10,11 @@ import {
   updateServiceCost,
   upsertExpense,
 } from "../../database/expenseRepository";
-import { buildQuantitySchema, buildTextSchema } from "../../utils/fieldSchemas";
-
-// Admits currencies in which a repair costs hundreds of millions.
-const MAX_AMOUNT_MINOR = 1e11;
+import {
+  buildQuantitySchema,
+  buildTextSchema,
+  formDateSchema,
+} from "../../utils/fieldSchemas";
 
 /** Of an expense that a service record owns, only the amount can be edited. */
 export const buildExpenseFormSchema = (formatter, { serviceRecordId }) => {
@@ -25,7 +27,7 @@ export const buildExpenseFormSchema = (formatter, { serviceRecordId }) => {
     amountMinor,
     category: z.enum(EXPENSE_CATEGORY_KEYS),
     coveredMonthCount: z.int().min(1).max(MAX_COVERED_MONTH_COUNT).nullable(),
-    date: z.iso.date("Choose a date."),
+    date: formDateSchema,
     note: buildTextSchema({ maxLength: 500 }),
   });
 };

@@ -1,12 +1,13 @@
-import { sum } from "simple-statistics";
+import { EXPENSE_CATEGORY_KEYS } from "../../constants/expenseCategories";
 import {
-  addCalendarDays,
   addCalendarMonths,
+  getMonthEnd,
   getMonthStart,
 } from "../../utils/calendarDates";
+import { averageField, sumField } from "../../utils/fieldStatistics";
 import {
-  buildAccrual,
   getMonthIndex,
+  listAccruals,
   MONTHS_PER_YEAR,
   sumAccruals,
 } from "./accrual";
@@ -14,8 +15,6 @@ import { buildCategoryAmounts } from "./categoryAmounts";
 
 const calculateCostPerMile = (costMinor, distanceMi) =>
   distanceMi > 0 ? costMinor / distanceMi : null;
-
-const sumField = (months, field) => sum(months.map((month) => month[field]));
 
 /** Returns `{ fromDate, toDate }` of the last 12 calendar months, or fewer when `firstDate` is later. */
 export const listMonthPeriods = (firstDate, todayDate) => {
@@ -28,53 +27,67 @@ export const listMonthPeriods = (firstDate, todayDate) => {
   );
   return monthStarts.map((fromDate, index) => ({
     fromDate,
-    toDate:
-      index < monthCount - 1
-        ? addCalendarDays(monthStarts[index + 1], -1)
-        : todayDate,
+    toDate: index < monthCount - 1 ? getMonthEnd(fromDate) : todayDate,
   }));
 };
 
-/** Returns the true cost of each month in `monthUsages`, from measurePeriodUsage. */
-export const calculateMonthlyCosts = (monthUsages, expenses) => {
-  const accruals = expenses.map(buildAccrual);
-  return monthUsages.map(
-    ({ fromDate, distanceMi, odometerDistanceMi, estimatedFuelMinor }) => {
-      const amounts = buildCategoryAmounts(
-        (category) =>
-          sumAccruals(
-            accruals.filter((accrual) => accrual.category === category),
-            getMonthIndex(fromDate),
-          ) + (category === "fuel" ? estimatedFuelMinor : 0),
-      );
-      return {
-        monthStart: fromDate,
-        ...amounts,
-        estimatedFuelMinor,
-        distanceMi,
-        odometerDistanceMi,
-        costPerMileMinor: calculateCostPerMile(amounts.totalMinor, distanceMi),
-      };
-    },
+/**
+ * Returns the true cost of each month in `monthUsages`, from measurePeriodUsage.
+ * A month that ends before `trackedFromDate` holds only back-dated bills, so its
+ * `isTracked` is false and it has no cost per mile.
+ */
+export const calculateMonthlyCosts = (
+  monthUsages,
+  { expenses, trackedFromDate },
+) => {
+  const accrualsByCategory = Object.fromEntries(
+    EXPENSE_CATEGORY_KEYS.map((category) => [
+      category,
+      listAccruals(expenses.filter((expense) => expense.category === category)),
+    ]),
   );
+  return monthUsages.map((usage) => {
+    const { fromDate, distanceMi, estimatedFuelMinor } = usage;
+    const isTracked = usage.toDate >= trackedFromDate;
+    const amounts = buildCategoryAmounts(
+      (category) =>
+        sumAccruals(accrualsByCategory[category], getMonthIndex(fromDate)) +
+        (category === "fuel" ? estimatedFuelMinor : 0),
+    );
+    return {
+      monthStart: fromDate,
+      isTracked,
+      ...amounts,
+      estimatedFuelMinor,
+      distanceMi,
+      odometerDistanceMi: usage.odometerDistanceMi,
+      costPerMileMinor: isTracked
+        ? calculateCostPerMile(amounts.totalMinor, distanceMi)
+        : null,
+    };
+  });
 };
+
+const hasDistance = ({ distanceMi }) => distanceMi > 0;
 
 /** Returns the mean month of `months`, with their total distance and their cost per mile. */
 export const calculateAverageMonth = (months) => {
-  // Expenses entered for the time before the first known mile would inflate the cost per mile.
-  const firstDrivenIndex = months.findIndex(({ distanceMi }) => distanceMi > 0);
+  // Expenses from before the first or after the last known mile would inflate the cost per mile.
+  const drivenMonths = months.slice(
+    months.findIndex(hasDistance),
+    months.findLastIndex(hasDistance) + 1,
+  );
+  const monthlyAmounts = months.map(({ amountsMinor }) => amountsMinor);
   const distanceMi = sumField(months, "distanceMi");
   return {
-    ...buildCategoryAmounts(
-      (category) =>
-        sum(months.map(({ amountsMinor }) => amountsMinor[category])) /
-        months.length,
+    ...buildCategoryAmounts((category) =>
+      averageField(monthlyAmounts, category),
     ),
     hasEstimatedFuel: sumField(months, "estimatedFuelMinor") > 0,
     distanceMi,
     odometerDistanceMi: sumField(months, "odometerDistanceMi"),
     costPerMileMinor: calculateCostPerMile(
-      sumField(months.slice(firstDrivenIndex), "totalMinor"),
+      sumField(drivenMonths, "totalMinor"),
       distanceMi,
     ),
   };

@@ -45,6 +45,38 @@ describe("premiums", () => {
       expectedMinor: 120000,
     },
     {
+      scenario: "an annual premium renewed in the month before it ends",
+      expenses: [
+        buildPremium("2026-01-10", 120000, 12),
+        buildPremium("2026-12-28", 120000, 12),
+      ],
+      expectedMinor: 120000,
+    },
+    {
+      scenario: "an annual premium renewed five weeks early",
+      expenses: [
+        buildPremium("2026-01-02", 120000, 12),
+        buildPremium("2026-11-28", 120000, 12),
+      ],
+      expectedMinor: 120000,
+    },
+    {
+      scenario: "a monthly premium debited twice in one calendar month",
+      expenses: ["2026-10-31", "2026-12-01", "2026-12-31"].map((date) =>
+        buildPremium(date, 10000, 1),
+      ),
+      expectedMinor: 120000,
+    },
+    {
+      scenario: "two monthly premiums, one of them not yet paid this month",
+      expenses: [
+        buildPremium("2026-12-01", 10000, 1),
+        buildPremium("2026-12-15", 2000, 1),
+        buildPremium("2027-01-01", 10000, 1),
+      ],
+      expectedMinor: 144000,
+    },
+    {
       scenario: "two annual policies begun in different months",
       expenses: [
         buildPremium("2026-03-01", 12000, 12),
@@ -144,6 +176,17 @@ describe("fuel", () => {
     });
 
     expect(fuelProjection.yearlyDistanceMi).toBe(3650);
+  });
+
+  test("is not diluted by the months since a back-dated bill", async () => {
+    const { amountsMinor } = await getForecast({
+      expenses: [
+        { category: "service", date: "2026-03-01" },
+        { category: "fuel", date: "2026-12-01", amountMinor: 8000 },
+      ],
+    });
+
+    expect(amountsMinor.fuel).toBe(48000);
   });
 
   test("is the mean of the fuel expenses without a recent trip", async () => {

@@ -49,6 +49,44 @@ test("counts a premium paid before the listed months that still covers them", as
   expect(listTotals(overview).slice(0, 3)).toEqual([1000, 1000, 0]);
 });
 
+test("starts a renewal that is paid early after the premium it renews", async () => {
+  const overview = await getOverview({
+    expenses: ["2026-10-03", "2026-12-28"].map((date) => ({
+      category: "insurance",
+      date,
+      amountMinor: 30000,
+      coveredMonthCount: 3,
+    })),
+  });
+
+  expect(listTotals(overview)).toEqual([10000, 10000, 10000, 10000]);
+});
+
+describe("a service dated months before the first fuel record", () => {
+  // 10 mi a day for 311 days, 60 mi of them in January.
+  const records = {
+    expenses: [{ category: "service", date: "2026-03-01", amountMinor: 8900 }],
+    trips: [{ date: "2027-01-02", costMinor: 1200 }],
+    odometerMiByDate: { "2026-03-01": 50000, "2027-01-06": 53110 },
+  };
+
+  test("does not dilute the average month", async () => {
+    expect((await getOverview(records)).averageMonth.totalMinor).toBe(1200);
+  });
+
+  test("does not dilute the cost per mile", async () => {
+    const { averageMonth } = await getOverview(records);
+
+    expect(averageMonth.costPerMileMinor).toBe(1200 / 60);
+  });
+
+  test("gives the months without fuel records no cost per mile", async () => {
+    const { months } = await getOverview(records);
+
+    expect(months.at(-2).costPerMileMinor).toBeNull();
+  });
+});
+
 test("averages the listed months", async () => {
   const { averageMonth } = await getOverview({
     expenses: [{ date: "2026-11-10", amountMinor: 9000 }],
@@ -117,7 +155,20 @@ describe("cost per mile", () => {
     });
   });
 
-  test("leaves out the months before the first known mile", async () => {
+  test("omits the months after the last known mile", async () => {
+    const { averageMonth } = await getOverview({
+      expenses: ["2026-10-15", "2026-11-15", "2026-12-15"].map((date) => ({
+        category: "fuel",
+        date,
+        amountMinor: 8000,
+      })),
+      odometerMiByDate: { "2026-09-30": 50000, "2026-10-31": 51000 },
+    });
+
+    expect(averageMonth.costPerMileMinor).toBe(8);
+  });
+
+  test("omits the months before the first known mile", async () => {
     const { averageMonth } = await getOverview({
       expenses: [{ date: "2026-06-01", amountMinor: 50000 }],
       trips: [{ date: "2027-01-02" }],
@@ -145,6 +196,26 @@ describe("distance", () => {
 
     expect(months[0]).toMatchObject({ distanceMi: 80, odometerDistanceMi: 70 });
   });
+
+  test.each([2561, 35610])(
+    "ignores %d, mistyped for 25610, between correct readings",
+    async (odometerMi) => {
+      const { months } = await getOverview({
+        trips: [{ date: "2026-10-15" }],
+        odometerMiByDate: {
+          "2026-09-30": 25000,
+          "2026-10-31": 25310,
+          "2026-11-30": odometerMi,
+          "2026-12-31": 25920,
+          "2027-01-06": 25980,
+        },
+      });
+
+      expect(months.map(({ distanceMi }) => distanceMi)).toEqual([
+        310, 300, 310, 60,
+      ]);
+    },
+  );
 
   test.each([5007, 500700])(
     "uses recorded miles when 50000 is followed by the mistyped reading %d",
