@@ -56,6 +56,17 @@ export const getLatestModuleReading = (database, { carId, source }) =>
     [carId, source],
   );
 
+/** Returns the `at` of the trip reading with module voltages at `offset` from the newest, or null. */
+export const getDrivingCheckAt = async (database, { carId, offset }) => {
+  const row = await database.get(
+    `SELECT at FROM batteryReadings
+     WHERE carId = ? AND source = 'trip' AND moduleVoltages IS NOT NULL
+     ORDER BY at DESC LIMIT 1 OFFSET ?`,
+    [carId, offset],
+  );
+  return row?.at ?? null;
+};
+
 /** Returns the readings since `fromAt` that flagged a module, newest first. */
 export const listWeakModuleReadings = (database, { carId, fromAt }) =>
   selectRows(

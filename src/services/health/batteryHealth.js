@@ -1,21 +1,25 @@
 import { median, modeFast } from "simple-statistics";
 import {
+  getDrivingCheckAt,
   getLatestModuleReading,
   listBandResistances,
   listRecentResistances,
   listTemperatureBands,
   listWeakModuleReadings,
 } from "../../database/batteryReadingRepository";
+import { listDiagnosticSnapshots } from "../../database/diagnosticSnapshotRepository";
 import { MS_PER_DAY } from "../../utils/units";
-import { getLatestSnapshot } from "./diagnostics";
 import { COMPARED_READING_COUNT, compareResistances } from "./resistanceTrend";
 import { buildTrendPoints } from "./trendPoints";
 import { PACK_CODE_GROUP } from "./troubleCodes/hybridCodeGroups";
 
 // The most common band among this many trips stands for the current season.
 const RECENT_READING_COUNT = 20;
-// A weak module shows only under a sustained load, so one gentle trip does not clear it.
+// A weak module shows only under a sustained load, so a finding expires after both limits.
 const WEAK_FINDING_DAYS = 30;
+const WEAK_FINDING_TRIP_COUNT = 10;
+// Bounds the search for an ECU's latest answer.
+const SEARCHED_SCAN_COUNT = 10;
 
 const compareWithinBand = async (database, { carId, temperatureBandC }) => {
   if (temperatureBandC === null) return null;
@@ -42,12 +46,24 @@ const getResistanceSummary = async (database, carId) => {
   };
 };
 
-/** Returns the newest `reading` of the module flagged most often shortly before `lastCheckAt`, with its `flagCount`, or null. */
-const getWeakFinding = async (database, { carId, lastCheckAt }) => {
-  const readings = await listWeakModuleReadings(database, {
+/** Returns the instant before which weak module findings have expired. */
+const getFindingCutoffAt = async (
+  database,
+  { carId, drivingReading, stoppedReading },
+) => {
+  const maxAgeMs = WEAK_FINDING_DAYS * MS_PER_DAY;
+  // A stopped check misses most weak modules, so it counts only on a car without a check while driving.
+  if (drivingReading === null) return (stoppedReading?.at ?? 0) - maxAgeMs;
+  const oldestRecentAt = await getDrivingCheckAt(database, {
     carId,
-    fromAt: lastCheckAt - WEAK_FINDING_DAYS * MS_PER_DAY,
+    offset: WEAK_FINDING_TRIP_COUNT - 1,
   });
+  return Math.min(drivingReading.at - maxAgeMs, oldestRecentAt ?? 0);
+};
+
+/** Returns the newest `reading` of the module flagged most often since `fromAt`, with its `flagCount`, or null. */
+const getWeakFinding = async (database, { carId, fromAt }) => {
+  const readings = await listWeakModuleReadings(database, { carId, fromAt });
   if (readings.length === 0) return null;
   const index = modeFast(readings.map((reading) => reading.weakModuleIndex));
   const matches = readings.filter(
@@ -56,10 +72,19 @@ const getWeakFinding = async (database, { carId, lastCheckAt }) => {
   return { reading: matches[0], flagCount: matches.length };
 };
 
-/** Returns a code of the latest scan that concerns the pack, or null. */
+/** Returns a code that concerns the pack, from the latest scan that its ECU answered, or null. */
 const findPackCode = async (database, carId) => {
-  const snapshot = await getLatestSnapshot(database, carId);
-  const entry = snapshot?.codes.find(
+  const snapshots = await listDiagnosticSnapshots(database, {
+    carId,
+    limit: SEARCHED_SCAN_COUNT,
+  });
+  const currentEntries = snapshots.flatMap(({ codes }, index) => {
+    const laterSnapshots = snapshots.slice(0, index);
+    return codes.filter(({ ecu }) =>
+      laterSnapshots.every(({ failedEcus }) => failedEcus.includes(ecu)),
+    );
+  });
+  const entry = currentEntries.find(
     ({ code }) => code in PACK_CODE_GROUP.descriptions,
   );
   return entry?.code ?? null;
@@ -75,9 +100,12 @@ export const getBatteryHealth = async (database, carId) => {
     getLatestModuleReading(database, { carId, source: "trip" }),
     getLatestModuleReading(database, { carId, source: "moduleCheck" }),
   ]);
-  // A stopped check misses most weak modules, so it never ages out a finding from a drive.
-  const lastCheckAt = (drivingReading ?? stoppedReading)?.at ?? 0;
-  const weakFinding = await getWeakFinding(database, { carId, lastCheckAt });
+  const fromAt = await getFindingCutoffAt(database, {
+    carId,
+    drivingReading,
+    stoppedReading,
+  });
+  const weakFinding = await getWeakFinding(database, { carId, fromAt });
   const packCode = await findPackCode(database, carId);
   return { resistance, weakFinding, packCode, drivingReading, stoppedReading };
 };

@@ -31,7 +31,7 @@ const areVoltagesPlausible = (moduleVoltages) => {
 };
 
 /** Returns true when `reading` can show a weak module. Charging lifts a weak module's voltage and hides it. */
-export const isUsableModuleReading = ({ battCurrentA, moduleVoltages }) =>
+const isUsableModuleReading = ({ battCurrentA, moduleVoltages }) =>
   battCurrentA > 0 && areVoltagesPlausible(moduleVoltages);
 
 const areReadingsIdentical = (first, second) =>
@@ -53,7 +53,7 @@ const createModuleState = () => ({
  * module is flagged at each usable reading that is at least its third in a row
  * more than `thresholdV` below the median. A repeated reading counts once.
  *
- * `getResult()` is null without a usable reading. Otherwise it has the
+ * `getResult()` is null with too few readings to flag a module. Otherwise it has the
  * `weakModuleIndex` flagged most often, or null, and the `moduleVoltages` to
  * chart: that module's worst flagged reading, or else the mean of all readings.
  */
@@ -89,7 +89,7 @@ export const createWeakModuleTracker = (thresholdV) => {
   };
 
   const getResult = () => {
-    if (readingCount === 0) return null;
+    if (readingCount < MIN_CONSECUTIVE_LOW_COUNT) return null;
     const flagCounts = modules.map(({ flagCount }) => flagCount);
     const index = flagCounts.indexOf(Math.max(...flagCounts));
     return flagCounts[index] > 0

@@ -1,4 +1,4 @@
-import { median } from "simple-statistics";
+import { getFieldMedian } from "../../utils/fieldStatistics";
 import { MS_PER_DAY } from "../../utils/units";
 
 // Resistance changes by about 2% per °C, so temperature explains at most 10% within a band.
@@ -17,9 +17,6 @@ export const getTemperatureBandC = (battTempC) =>
     : Math.floor(battTempC / TEMPERATURE_BAND_WIDTH_C) *
       TEMPERATURE_BAND_WIDTH_C;
 
-const getMedianOf = (readings, field) =>
-  median(readings.map((reading) => reading[field]));
-
 /**
  * Compares the `oldestReadings` and `newestReadings` of one temperature band.
  * Returns `{ changeShare, limitMOhm, isRising }`, or null while the two
@@ -30,12 +27,12 @@ export const compareResistances = (oldestReadings, newestReadings) => {
   const baselineEndAt = Math.max(...oldestReadings.map(({ at }) => at));
   if (newestReadings.some(({ at }) => at <= baselineEndAt)) return null;
   const spanMs =
-    getMedianOf(newestReadings, "at") - getMedianOf(oldestReadings, "at");
+    getFieldMedian(newestReadings, "at") - getFieldMedian(oldestReadings, "at");
   if (spanMs < MIN_COMPARISON_SPAN_MS) return null;
 
-  const baselineMOhm = getMedianOf(oldestReadings, "resistanceMOhm");
+  const baselineMOhm = getFieldMedian(oldestReadings, "resistanceMOhm");
   const changeShare =
-    getMedianOf(newestReadings, "resistanceMOhm") / baselineMOhm - 1;
+    getFieldMedian(newestReadings, "resistanceMOhm") / baselineMOhm - 1;
   return {
     changeShare,
     limitMOhm: baselineMOhm * (1 + RISING_RESISTANCE_SHARE),

@@ -4,12 +4,7 @@ import { MS_PER_SECOND } from "../../utils/units";
 import { UserError } from "../../utils/userError";
 import { readBatteryBlocks } from "../obd/batteryReader";
 import { canReportSignal, getAccessBlocker, readFromCar } from "./carAccess";
-import {
-  analyzeModuleReadings,
-  isUsableModuleReading,
-  MIN_CONSECUTIVE_LOW_COUNT,
-  WEAK_THRESHOLDS_V,
-} from "./moduleCheck";
+import { analyzeModuleReadings, WEAK_THRESHOLDS_V } from "./moduleCheck";
 
 const MIN_WARM_COOLANT_C = 70;
 const READING_COUNT = 20;
@@ -63,21 +58,19 @@ const analyzeReplies = (replies) => {
     );
   }
   const moduleType = replies[0].cellVoltages ? "cell" : "block";
-  const readings = replies
-    .map(({ battCurrentA, moduleVoltages, cellVoltages }) => ({
+  const readings = replies.map(
+    ({ battCurrentA, moduleVoltages, cellVoltages }) => ({
       battCurrentA,
       moduleVoltages: moduleVoltages ?? cellVoltages,
-    }))
-    .filter(isUsableModuleReading);
-  if (readings.length < MIN_CONSECUTIVE_LOW_COUNT) {
+    }),
+  );
+  const result = analyzeModuleReadings(readings, WEAK_THRESHOLDS_V[moduleType]);
+  if (result === null) {
     throw new UserError(
       "There were too few readings with the battery supplying power. Wait for the engine to stop, switch on the A/C and try again.",
     );
   }
-  return {
-    moduleType,
-    ...analyzeModuleReadings(readings, WEAK_THRESHOLDS_V[moduleType]),
-  };
+  return { moduleType, ...result };
 };
 
 /**

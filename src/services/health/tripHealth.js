@@ -96,14 +96,21 @@ const buildConditionReadings = (trip, conditions) => {
 export const saveTripHealth = ({ database, platform }, { trip, result }) =>
   database.transact(async (transaction) => {
     const { carId, endAt: at } = trip;
+    // `result` may come from the checkpoint of another app version, so its keys are not used as columns.
+    const { battery } = result;
     await saveBatteryReading(transaction, {
       id: platform.createId(),
       carId,
       tripId: trip.id,
       at,
       source: "trip",
-      ...result.battery,
-      temperatureBandC: getTemperatureBandC(result.battery.battTempC),
+      resistanceMOhm: battery.resistanceMOhm,
+      stepCount: battery.stepCount,
+      battTempC: battery.battTempC,
+      temperatureBandC: getTemperatureBandC(battery.battTempC),
+      moduleType: battery.moduleType,
+      moduleVoltages: battery.moduleVoltages,
+      weakModuleIndex: battery.weakModuleIndex,
     });
     await saveConditionReadings(
       transaction,

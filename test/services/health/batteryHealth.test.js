@@ -1,3 +1,4 @@
+import { insertDiagnosticSnapshot } from "../../../src/database/diagnosticSnapshotRepository";
 import { getBatteryHealth } from "../../../src/services/health/batteryHealth";
 import {
   buildBlockReadings,
@@ -77,24 +78,71 @@ test("does not compare trips a week apart", async () => {
   expect((await loadHealth()).resistance.comparison).toBeNull();
 });
 
-test("keeps a weak block finding after a trip without one", async () => {
-  await insertTripWithHealth(
-    services,
-    "2026-12-01",
-    buildBlockReadings({ 9: 15.4 }),
-  );
-  await insertTripWithHealth(services, "2026-12-20", buildBlockReadings({}));
+describe("a weak block finding", () => {
+  const insertBalancedTrips = async (date, tripCount, readingCount) => {
+    for (let hour = 10; hour < 10 + tripCount; hour += 1) {
+      await insertTripWithHealth(
+        services,
+        `${date}T${hour}:00Z`,
+        buildBlockReadings({}, readingCount),
+      );
+    }
+  };
 
-  expect((await loadHealth()).weakFinding.reading.weakModuleIndex).toBe(9);
+  beforeEach(() =>
+    insertTripWithHealth(
+      services,
+      "2026-12-01",
+      buildBlockReadings({ 9: 15.4 }),
+    ),
+  );
+
+  test.each([
+    ["10 trips 19 days later", "2026-12-20", 10, 3],
+    ["9 trips 31 days later", "2027-01-01", 9, 3],
+    ["10 trips with too few readings to flag a block", "2027-01-01", 10, 2],
+  ])("remains after %s", async (_, date, tripCount, readingCount) => {
+    await insertBalancedTrips(date, tripCount, readingCount);
+
+    expect((await loadHealth()).weakFinding).toMatchObject({
+      reading: { weakModuleIndex: 9 },
+    });
+  });
+
+  test("expires after 10 trips 31 days later", async () => {
+    await insertBalancedTrips("2027-01-01", 10, 3);
+
+    expect((await loadHealth()).weakFinding).toBeNull();
+  });
 });
 
-test("drops a weak block finding once a trip 31 days later has none", async () => {
-  await insertTripWithHealth(
-    services,
-    "2026-12-01",
-    buildBlockReadings({ 9: 15.4 }),
-  );
-  await insertTripWithHealth(services, "2027-01-01", buildBlockReadings({}));
+describe("a pack code from the battery ECU", () => {
+  const insertScan = (at, overrides) =>
+    insertDiagnosticSnapshot(services.database, {
+      id: `scan-${at}`,
+      carId: CAR_ID,
+      at,
+      codes: [],
+      failedEcus: [],
+      ...overrides,
+    });
 
-  expect((await loadHealth()).weakFinding).toBeNull();
+  beforeEach(() =>
+    insertScan(1, {
+      codes: [{ code: "P0A80", ecu: "battery", status: "stored" }],
+    }),
+  );
+
+  test("remains after a scan that this ECU did not answer", async () => {
+    await insertScan(2, { failedEcus: ["battery"] });
+
+    expect((await loadHealth()).packCode).toBe("P0A80");
+  });
+
+  test("expires once this ECU answers without it", async () => {
+    await insertScan(2, { failedEcus: ["engine"] });
+    await insertScan(3, { failedEcus: ["battery"] });
+
+    expect((await loadHealth()).packCode).toBeNull();
+  });
 });

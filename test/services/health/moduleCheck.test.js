@@ -123,7 +123,10 @@ test("keeps the weak block's worst flagged reading for the chart", () => {
 });
 
 test("keeps the mean voltages when no block is weak", () => {
-  const readings = [buildBlockReading(50, { 2: 15.6 }), buildBlockReading(51)];
+  const readings = [
+    buildBlockReading(49, { 2: 15.4 }),
+    ...buildBlockReadings({}, 2),
+  ];
 
   expect(analyzeModuleReadings(readings, 0.3).moduleVoltages[2]).toBe(15.8);
 });

@@ -1,5 +1,8 @@
 import { getTripBatteryReading } from "../../../src/database/batteryReadingRepository";
-import { createTripHealthCollector } from "../../../src/services/health/tripHealth";
+import {
+  createTripHealthCollector,
+  saveTripHealth,
+} from "../../../src/services/health/tripHealth";
 import { getOdometer } from "../../../src/services/maintenance/odometer";
 import {
   buildBlockReadings,
@@ -7,6 +10,7 @@ import {
   CAR_ID,
   collectTripHealth,
   createServicesWithCar,
+  insertTripAt,
   insertTripWithHealth,
 } from "../../helpers/carRecords";
 
@@ -139,6 +143,19 @@ describe("saveTripHealth", () => {
       temperatureBandC: 20,
       weakModuleIndex: 2,
     });
+  });
+
+  test("ignores an unknown key in the checkpoint of another app version", async () => {
+    const services = await createServicesWithCar();
+    const trip = await insertTripAt(services, "2027-01-05T08:00Z");
+    const result = collectTripHealth(buildCurrentSteps(250));
+    result.battery.removedField = 1;
+
+    await saveTripHealth(services, { trip, result });
+
+    expect(
+      await getTripBatteryReading(services.database, trip.id),
+    ).toMatchObject({ stepCount: 10 });
   });
 
   test("stores the car's odometer in miles", async () => {
