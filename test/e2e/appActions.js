@@ -50,3 +50,27 @@ export const loadSampleHistory = async (page) => {
   await clickButton(page, "Load sample history");
   await page.getByText("Dev panel").waitFor({ state: "hidden" });
 };
+
+/** Clicks the button `name` and resolves to the path of the file that it shares. */
+export const downloadSharedFile = async (page, name) => {
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    clickButton(page, name),
+  ]);
+  return download.path();
+};
+
+/** Clicks the button `name` and answers its file dialog with `filePath`. */
+export const pickFile = async (page, name, filePath) => {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    clickButton(page, name),
+  ]);
+  await fileChooser.setFiles(filePath);
+};
+
+/** Opens the latest trip whose row matches `name` from the Trips tab. */
+export const openLatestTrip = async (page, name) => {
+  await clickTab(page, "Trips");
+  await page.getByRole("button", { name }).first().click();
+};

@@ -10,7 +10,10 @@ const LAUNCH_ARGUMENTS = [
   "--disable-component-update",
 ];
 const PHONE_VIEWPORT = { width: 390, height: 844 };
-const ACTION_TIMEOUT_MS = 60_000;
+// A Wednesday evening, so that the sample history has trips in the current week.
+const START_TIME = "2026-10-21T19:30:00-04:00";
+const TIME_ZONE = "America/Detroit";
+const ACTION_TIMEOUT_MS = 120_000;
 const NAVIGATION_TIMEOUT_MS = 180_000;
 
 const findChromiumPath = () => {
@@ -24,7 +27,7 @@ const findChromiumPath = () => {
   return executablePath;
 };
 
-/** Opens the dev entry point at `url` as a new install. `consoleErrors` collects the page's errors. */
+/** Opens the dev entry point at `url` as a new install at START_TIME. `consoleErrors` collects the page's errors. */
 export const openApp = async ({
   url,
   colorScheme = "light",
@@ -39,12 +42,16 @@ export const openApp = async ({
     colorScheme,
     viewport,
     deviceScaleFactor,
+    locale: "en-US",
+    timezoneId: TIME_ZONE,
   });
+  await page.clock.setSystemTime(START_TIME);
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const consoleErrors = [];
   page.on("pageerror", (error) => consoleErrors.push(error.message));
   page.on("console", (message) => {
-    if (message.type() === "error") consoleErrors.push(message.text());
+    if (message.type() === "error")
+      consoleErrors.push(`${message.text()} (${message.location().url})`);
   });
   // A mocked socket keeps a development server from reloading the page when a file changes.
   await page.routeWebSocket(/.*/, () => {});

@@ -173,7 +173,7 @@ describe("editing the car", () => {
     const { database } = await openCarTab((services) =>
       insertTrip(services.database, buildTrip()),
     );
-    await saveCarField(/^Average driver/, "50");
+    await saveCarField(/^Official fuel economy/, "50");
     const { baselineGal } = await getTrip(database, "trip-1");
 
     await saveCarField(/^Average driver/, "25");
