@@ -5,11 +5,25 @@ import { AppText } from "./AppText";
 import { Row } from "./Row";
 import { Touchable } from "./Touchable";
 
-/** A wrapping radio group over `options` of `{ value, label }`. `label` names the group for screen readers. */
-export const ChoiceChips = ({ label, options, value, onChange }) => {
+/**
+ * A radio group over `options` of `{ value, label }`, which wraps unless
+ * `isSingleLine`. `label` names the group for screen readers.
+ */
+export const ChoiceChips = ({
+  label,
+  options,
+  value,
+  onChange,
+  isSingleLine = false,
+}) => {
   const palette = usePalette();
   return (
-    <Row role="radiogroup" aria-label={label} gap={8} style={styles.group}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap={8}
+      style={!isSingleLine && styles.wrapping}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -42,7 +56,7 @@ export const ChoiceChips = ({ label, options, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  group: { flexWrap: "wrap" },
+  wrapping: { flexWrap: "wrap" },
   chip: {
     justifyContent: "center",
     maxWidth: "100%",

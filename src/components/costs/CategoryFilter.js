@@ -17,6 +17,7 @@ export const CategoryFilter = ({ category, onChange }) => (
     contentContainerStyle={styles.content}
   >
     <ChoiceChips
+      isSingleLine
       label="Expense category"
       options={FILTER_OPTIONS}
       value={category}
