@@ -1,6 +1,6 @@
 import { findCarByVin, insertCar } from "../../src/database/carRepository";
 import { listPlaces } from "../../src/database/placeRepository";
-import { sumTrips } from "../../src/database/tripRepository";
+import { sumTripsByMonth } from "../../src/database/tripListRepository";
 import { savePlace } from "../../src/services/places/placeEditing";
 import { getModelProfile } from "../../src/services/vehicle/modelTable";
 import { decodeVin } from "../../src/services/vehicle/vinDecoder";
@@ -93,11 +93,12 @@ const addCarHistory = async (services, sampleCar) => {
   const toDate = getTodayDate(services.platform.clock);
   const fromDate = addCalendarMonths(toDate, -sampleCar.monthCount);
   const car = await findOrAddCar(services, sampleCar, fromDate);
-  const { tripCount } = await sumTrips(services.database, {
+  const existingMonths = await sumTripsByMonth(services.database, {
     carId: car.id,
+    fromDate,
     toDate: addCalendarMonths(fromDate, 1),
   });
-  if (tripCount > 0) return car;
+  if (existingMonths.length > 0) return car;
 
   const trips = await addTrips(services, car, sampleCar, { fromDate, toDate });
   await addSampleCarRecords(services, { car, trips: selectHealthTrips(trips) });

@@ -1,6 +1,5 @@
 import { MAX_COVERED_MONTH_COUNT } from "../constants/expenseCategories";
-import { deleteRow, updateRow, upsertRow } from "./rowMapping";
-import { SERVICE_RECORD_TABLE } from "./serviceRecordRepository";
+import { deleteRow, upsertRow } from "./rowMapping";
 
 const EXPENSE_TABLE = { name: "expenses" };
 
@@ -30,9 +29,6 @@ export const deleteServiceExpense = (database, serviceRecordId) =>
   database.run("DELETE FROM expenses WHERE serviceRecordId = ?", [
     serviceRecordId,
   ]);
-
-export const updateServiceCost = (database, serviceRecordId, costMinor) =>
-  updateRow(database, SERVICE_RECORD_TABLE, serviceRecordId, { costMinor });
 
 /** Returns a page of the car's expenses, newest first. A null `category` selects all. */
 export const listExpensePage = (database, { carId, category, offset, limit }) =>

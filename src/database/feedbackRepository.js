@@ -1,6 +1,6 @@
 import { insertRow, selectRows, updateRow } from "./rowMapping";
 
-export const FEEDBACK_TABLE = { name: "feedback" };
+const FEEDBACK_TABLE = { name: "feedback" };
 
 export const insertFeedback = (database, feedback) =>
   insertRow(database, FEEDBACK_TABLE, feedback);

@@ -1,6 +1,6 @@
 import { deleteRow, selectRows, upsertRow } from "./rowMapping";
 
-export const PLACE_TABLE = { name: "places" };
+const PLACE_TABLE = { name: "places" };
 
 export const upsertPlace = (database, place) =>
   upsertRow(database, PLACE_TABLE, place);

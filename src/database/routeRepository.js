@@ -1,7 +1,7 @@
 import { selectRow, selectRows } from "./rowMapping";
 import { TRIP_TABLE } from "./tripRepository";
 
-export const ROUTE_TABLE = { name: "routes" };
+const ROUTE_TABLE = { name: "routes" };
 
 /**
  * Inserts the route, or renames the one that already connects `fromPlaceId`

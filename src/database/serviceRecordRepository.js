@@ -1,6 +1,6 @@
-import { deleteRow, selectRow, upsertRow } from "./rowMapping";
+import { deleteRow, selectRow, updateRow, upsertRow } from "./rowMapping";
 
-export const SERVICE_RECORD_TABLE = { name: "serviceRecords" };
+const SERVICE_RECORD_TABLE = { name: "serviceRecords" };
 
 const NEWEST_FIRST = "ORDER BY date DESC, at DESC, rowid DESC";
 
@@ -10,6 +10,9 @@ export const upsertServiceRecord = (database, record) =>
 /** Deletes the record and, by cascade, its expense and its odometer reading. */
 export const deleteServiceRecord = (database, recordId) =>
   deleteRow(database, SERVICE_RECORD_TABLE, recordId);
+
+export const updateServiceCost = (database, recordId, costMinor) =>
+  updateRow(database, SERVICE_RECORD_TABLE, recordId, { costMinor });
 
 export const updateServicePartName = (database, partId, partName) =>
   database.run("UPDATE serviceRecords SET partName = ? WHERE partId = ?", [

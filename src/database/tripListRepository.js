@@ -1,3 +1,4 @@
+import { MAX_CALENDAR_DATE } from "../utils/calendarDates";
 import { selectRows } from "./rowMapping";
 import { TRIP_TABLE } from "./tripRepository";
 
@@ -40,4 +41,20 @@ export const findNextTripMonth = async (database, { carId, monthStart }) => {
 };
 
 export const findLatestTripMonth = (database, carId) =>
-  findPreviousTripMonth(database, { carId, monthStart: "9999-12-01" });
+  findPreviousTripMonth(database, { carId, monthStart: MAX_CALENDAR_DATE });
+
+/**
+ * Returns `{ monthStart, distanceMi, meteredDistanceMi, fuelGal, costMinor }` for
+ * each month with a completed trip from `fromDate` to `toDate`, oldest first.
+ * `fuelGal` and `costMinor` are null for a month without fuel data.
+ */
+export const sumTripsByMonth = (database, { carId, fromDate, toDate }) =>
+  database.all(
+    `SELECT date(localDate, 'start of month') AS monthStart,
+       sum(distanceMi) AS distanceMi, sum(meteredDistanceMi) AS meteredDistanceMi,
+       sum(fuelGal) AS fuelGal, sum(costMinor) AS costMinor
+     FROM trips
+     WHERE carId = ? AND localDate BETWEEN ? AND ? AND state <> 'recording'
+     GROUP BY monthStart ORDER BY monthStart`,
+    [carId, fromDate, toDate],
+  );

@@ -1,9 +1,7 @@
 import { z } from "zod";
 import { LOSS_CAUSES } from "../constants/lossCauses";
+import { MAX_CALENDAR_DATE } from "../utils/calendarDates";
 import { selectRow, selectRows, upsertRow } from "./rowMapping";
-
-// Every calendar date sorts before this one.
-const MAX_DATE = "9999-12-31";
 
 export const WEEKLY_REVIEW_TABLE = {
   name: "weeklyReviews",
@@ -42,7 +40,7 @@ export const listWeeklyReviews = (
     WEEKLY_REVIEW_TABLE,
     `SELECT * FROM weeklyReviews WHERE carId = ? AND weekStart < ?
      ORDER BY weekStart DESC LIMIT ?`,
-    [carId, beforeWeekStart ?? MAX_DATE, limit],
+    [carId, beforeWeekStart ?? MAX_CALENDAR_DATE, limit],
   );
 
 export const deleteWeeklyReview = (database, { carId, weekStart }) =>

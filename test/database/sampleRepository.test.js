@@ -51,7 +51,7 @@ test("returns a sample as it was inserted", async () => {
   expect(await listSamples(database, TRIP_ID)).toEqual([FULL_SAMPLE]);
 });
 
-test("keeps 0 and null apart", async () => {
+test("distinguishes 0 from null", async () => {
   const database = await createTripDatabase();
 
   await insertSamples(database, TRIP_ID, [

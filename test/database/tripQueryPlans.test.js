@@ -2,7 +2,6 @@ import {
   listRecordingTrips,
   listTripsOfWeek,
   listTripWeekStarts,
-  sumTrips,
 } from "../../src/database/tripRepository";
 import {
   loadMonthReport,
@@ -44,8 +43,6 @@ test.each([
   ["listRecordingTrips", listRecordingTrips, undefined],
   ["listTripsOfWeek", listTripsOfWeek, { carId, weekStart: DATE }],
   ["listTripWeekStarts", listTripWeekStarts, { carId, afterWeekStart: DATE }],
-  ["sumTrips from an instant", sumTrips, { carId, fromAt: 1 }],
-  ["sumTrips from a date", sumTrips, { carId, fromDate: DATE }],
 ])("%s reads a bounded index range of trips", async (_, readData, argument) => {
   const { database } = await createServicesWithTrips(
     [buildRun(DATE)],

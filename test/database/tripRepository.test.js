@@ -6,8 +6,6 @@ import {
   listRecordingTrips,
   listTripsOfWeek,
   listTripWeekStarts,
-  sumTrips,
-  sumTripsByMonth,
 } from "../../src/database/tripRepository";
 import {
   buildDatedTrip,
@@ -21,7 +19,7 @@ let database;
 
 beforeEach(async () => {
   ({ database } = await createServicesWithTrips([
-    buildDatedTrip("2027-01-05", { frictionEnergyKj: 30 }),
+    buildDatedTrip("2027-01-05"),
     buildRun("2027-01-04"),
     buildDatedTrip("2026-12-31"),
     buildDatedTrip("2027-01-06", { state: "recording" }),
@@ -68,34 +66,3 @@ test.each([
     ).toEqual(expected);
   },
 );
-
-test("sumTrips adds the completed trips of one car", async () => {
-  expect(await sumTrips(database, { carId })).toEqual({
-    tripCount: 3,
-    distanceMi: 30,
-    meteredDistanceMi: 30,
-    fuelGal: expect.closeTo(0.6),
-    costMinor: 240,
-    baselineGal: 0.75,
-    frictionEnergyKj: 30,
-  });
-});
-
-test.each([
-  [{ fromAt: Date.parse("2027-01-05T13:00:00Z") }, 10],
-  [{ fromDate: "2027-01-04" }, 20],
-  [{ toDate: "2027-01-04" }, 20],
-  [{ fromDate: "2027-01-04", toDate: "2027-01-04" }, 10],
-  [{ fromDate: "2027-02-01" }, 0],
-])("sumTrips with the bounds %j covers %d mi", async (bounds, distanceMi) => {
-  expect(await sumTrips(database, { carId, ...bounds })).toMatchObject({
-    distanceMi,
-  });
-});
-
-test("sumTripsByMonth returns one row per month, oldest first", async () => {
-  expect(await sumTripsByMonth(database, { carId })).toMatchObject([
-    { monthStart: "2026-12-01", tripCount: 1, costMinor: 80 },
-    { monthStart: "2027-01-01", tripCount: 2, costMinor: 160 },
-  ]);
-});

@@ -2,9 +2,8 @@ import { insertCar } from "../../src/database/carRepository";
 import { insertTrip } from "../../src/database/tripRepository";
 import { saveExpense } from "../../src/services/costs/expenseEditing";
 import { recordOdometer } from "../../src/services/maintenance/odometer";
-import { buildCar, buildTrip } from "./builders";
-
-const getNoonInstant = (date) => Date.parse(`${date}T12:00:00Z`);
+import { buildCar } from "./builders";
+import { buildDatedTrip } from "./tripRecords";
 
 export const buildExpense = (overrides) => ({
   carId: "car-1",
@@ -31,18 +30,13 @@ export const seedCostRecords = async (
   for (const [index, { date, ...trip }] of trips.entries()) {
     await insertTrip(
       services.database,
-      buildTrip({
-        id: `trip-${index}`,
-        startAt: getNoonInstant(date),
-        ...trip,
-      }),
+      buildDatedTrip(date, { id: `trip-${index}`, ...trip }),
     );
   }
   for (const [date, odometerMi] of Object.entries(odometerMiByDate)) {
-    const at = getNoonInstant(date);
     await recordOdometer(services, {
       carId: "car-1",
-      at,
+      at: Date.parse(`${date}T12:00:00Z`),
       odometerMi,
       source: "driver",
     });

@@ -5,11 +5,8 @@ import {
   MAX_AMOUNT_MINOR,
   MAX_COVERED_MONTH_COUNT,
 } from "../../constants/expenseCategories";
-import {
-  deleteExpense,
-  updateServiceCost,
-  upsertExpense,
-} from "../../database/expenseRepository";
+import { deleteExpense, upsertExpense } from "../../database/expenseRepository";
+import { updateServiceCost } from "../../database/serviceRecordRepository";
 import {
   buildQuantitySchema,
   buildTextSchema,

@@ -1,42 +1,34 @@
-import { listTripsOfWeek } from "../../database/tripRepository";
-import { getCurrentWeekStart, getWeekEndAt } from "./reviewWeek";
+import { listTripWeekStarts } from "../../database/tripRepository";
+import { addCalendarDays } from "../../utils/calendarDates";
+import { canNotify, syncReminders } from "../reminderSync";
+import { DAYS_PER_WEEK, getCurrentWeekStart, getWeekEndAt } from "./reviewWeek";
 
 const REMINDER_ID_PREFIX = "review:";
 
-const canNotify = async ({ platform, preferences }) =>
-  preferences.get().isWeeklyReviewReminderEnabled &&
-  (await platform.permissions.getStatus("notifications")) === "granted";
-
-/** Returns one reminder for each of `cars` that has a trip in the current week. */
-const buildReminders = async ({ database, platform }, cars) => {
-  const weekStart = getCurrentWeekStart(platform.clock);
-  const reminders = [];
-  for (const { id: carId, nickname } of cars) {
-    const trips = await listTripsOfWeek(database, { carId, weekStart });
-    if (trips.length === 0) continue;
-    reminders.push({
-      id: `${REMINDER_ID_PREFIX}${carId}:${weekStart}`,
-      at: getWeekEndAt(platform.clock, weekStart),
-      title: "Your weekly review is ready",
-      body: `See how ${nickname} did this week, and where the gas went.`,
-      target: { screen: "Review", carId },
-    });
-  }
-  return reminders;
+/** Returns a reminder for each week with a trip of `car`, from the previous week, whose reminder may be undelivered. */
+const buildCarReminders = async ({ database, platform }, car) => {
+  const currentWeekStart = getCurrentWeekStart(platform.clock);
+  const weekStarts = await listTripWeekStarts(database, {
+    carId: car.id,
+    afterWeekStart: addCalendarDays(currentWeekStart, -2 * DAYS_PER_WEEK),
+  });
+  return weekStarts.map((weekStart) => ({
+    id: `${REMINDER_ID_PREFIX}${car.id}:${weekStart}`,
+    at: getWeekEndAt(platform.clock, weekStart),
+    title: "Your weekly review is ready",
+    body: `See how ${car.nickname} did this week, and where the gas went.`,
+    target: { screen: "Review", carId: car.id },
+  }));
 };
 
 /** Makes the scheduled Sunday notifications match `cars`, their trips, the preference and the permission. */
 export const reconcileReviewReminders = async (services, cars) => {
-  const { reminderScheduler } = services.platform;
-  const reminders = (await canNotify(services))
-    ? await buildReminders(services, cars)
+  const isEnabled = await canNotify(services, "isWeeklyReviewReminderEnabled");
+  const remindersByCar = isEnabled
+    ? await Promise.all(cars.map((car) => buildCarReminders(services, car)))
     : [];
-  const expectedIds = new Set(reminders.map(({ id }) => id));
-  for (const { id } of await reminderScheduler.listScheduled()) {
-    if (id.startsWith(REMINDER_ID_PREFIX) && !expectedIds.has(id)) {
-      await reminderScheduler.cancel(id);
-    }
-  }
-  // Scheduling replaces the same id, which applies a new time zone or nickname.
-  for (const reminder of reminders) await reminderScheduler.schedule(reminder);
+  await syncReminders(services.platform, {
+    idPrefix: REMINDER_ID_PREFIX,
+    reminders: remindersByCar.flat(),
+  });
 };

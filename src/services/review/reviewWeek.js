@@ -8,7 +8,7 @@ import { MS_PER_HOUR } from "../../utils/units";
 // A review week runs from Sunday 18:00 to Sunday 18:00 local time. Its
 // `weekStart` is the calendar date of the first of those Sundays.
 const REVIEW_HOUR = 18;
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 /** Returns the `weekStart` of the instant `atMs` at `utcOffsetMin`. */
 export const getWeekStart = (atMs, utcOffsetMin) => {

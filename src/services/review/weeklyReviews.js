@@ -50,7 +50,7 @@ export const reconcileWeeklyReviews = async (services) => {
  * trips, or deletes it when none is left. A week without a review is left to
  * `reconcileWeeklyReviews`.
  */
-export const recomputeWeeklyReview = ({ database }, week) =>
+export const recomputeWeeklyReview = (database, week) =>
   database.transact(async (transaction) => {
     const review = await getWeeklyReview(transaction, week);
     if (review === null) return;

@@ -22,26 +22,22 @@ export const calculateBaselineGal = (trip, referenceMpg) => {
 };
 
 /**
- * Applies the reference MPG of `car` to all of its trips. Their weekly reviews
- * are deleted, and the next `reconcileWeeklyReviews` generates them again.
+ * Saves the driver's `referenceMpg`, or null for the model's rating, and applies
+ * it to all trips of `car`. Their weekly reviews are deleted, and the next
+ * `reconcileWeeklyReviews` generates them again.
  */
-export const recalculateBaselines = (database, car) =>
+export const saveReferenceMpg = (database, car, referenceMpg) =>
   database.transact(async (transaction) => {
     const carId = car.id;
-    const referenceMpg = getReferenceMpg(car);
+    const effectiveMpg = getReferenceMpg({ ...car, referenceMpg });
+    await updateCar(transaction, carId, { referenceMpg });
     for (const weekStart of await listTripWeekStarts(transaction, { carId })) {
       const week = { carId, weekStart };
       for (const trip of await listTripsOfWeek(transaction, week)) {
         await updateTrip(transaction, trip.id, {
-          baselineGal: calculateBaselineGal(trip, referenceMpg),
+          baselineGal: calculateBaselineGal(trip, effectiveMpg),
         });
       }
       await deleteWeeklyReview(transaction, week);
     }
-  });
-
-export const saveReferenceMpg = (database, car, referenceMpg) =>
-  database.transact(async (transaction) => {
-    await updateCar(transaction, car.id, { referenceMpg });
-    await recalculateBaselines(transaction, { ...car, referenceMpg });
   });

@@ -1,4 +1,5 @@
 import { sum } from "simple-statistics";
+import { sumField } from "../../utils/fieldStatistics";
 import {
   MILLI_PER_CURRENCY_UNIT,
   MINOR_PER_CURRENCY_UNIT,
@@ -31,5 +32,17 @@ export const calculateSavings = (trips) => {
     moneySavedMinor: roundToMinor(
       sum(ratedTrips.map((trip) => getSavedGal(trip) * trip.fuelPriceMilli)),
     ),
+  };
+};
+
+/** Returns the totals that a month and a week of `trips` share. MPG is total miles over total gallons. */
+export const summarizeEconomy = (trips) => {
+  const fuelGal = sumField(trips, "fuelGal");
+  return {
+    tripCount: trips.length,
+    distanceMi: sumField(trips, "distanceMi") ?? 0,
+    fuelGal,
+    mpg: calculateMpg(sumField(trips, "meteredDistanceMi"), fuelGal),
+    ...calculateSavings(trips),
   };
 };

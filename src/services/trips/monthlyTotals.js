@@ -1,35 +1,23 @@
-import { sum } from "simple-statistics";
 import {
   findLatestTripMonth,
   findNextTripMonth,
   findPreviousTripMonth,
   listTripsOfMonth,
+  sumTripsByMonth,
 } from "../../database/tripListRepository";
-import { sumTripsByMonth } from "../../database/tripRepository";
-import { addCalendarDays, addCalendarMonths } from "../../utils/calendarDates";
-import { calculateMpg, calculateSavings } from "./economy";
+import { addCalendarMonths, getMonthEnd } from "../../utils/calendarDates";
+import { sumField } from "../../utils/fieldStatistics";
+import { calculateMpg, summarizeEconomy } from "./economy";
 
 // More rows than one screen shows.
 const MIN_TRIPS_PER_PAGE = 15;
 const CHARTED_MONTH_COUNT = 12;
 
-const sumField = (trips, field) => sum(trips.map((trip) => trip[field]));
-
 /** Returns the totals of `trips`. The fuel and money fields are null when no trip has fuel data. */
-export const summarizeMonth = (trips) => {
-  const meteredTrips = trips.filter((trip) => trip.fuelGal !== null);
-  const sumMetered = (field) =>
-    meteredTrips.length > 0 ? sumField(meteredTrips, field) : null;
-  const fuelGal = sumMetered("fuelGal");
-  return {
-    tripCount: trips.length,
-    distanceMi: sumField(trips, "distanceMi"),
-    fuelGal,
-    costMinor: sumMetered("costMinor"),
-    mpg: calculateMpg(sumMetered("meteredDistanceMi"), fuelGal),
-    ...calculateSavings(trips),
-  };
-};
+export const summarizeMonth = (trips) => ({
+  ...summarizeEconomy(trips),
+  costMinor: sumField(trips, "costMinor"),
+});
 
 const loadMonth = async (database, month) => {
   const trips = await listTripsOfMonth(database, month);
@@ -58,12 +46,12 @@ const loadMonthlyHistory = async (database, { carId, monthStart }) => {
   const monthlySums = await sumTripsByMonth(database, {
     carId,
     fromDate: addCalendarMonths(monthStart, 1 - CHARTED_MONTH_COUNT),
-    toDate: addCalendarDays(addCalendarMonths(monthStart, 1), -1),
+    toDate: getMonthEnd(monthStart),
   });
   return monthlySums.map((sums) => ({
     monthStart: sums.monthStart,
     distanceMi: sums.distanceMi,
-    costMinor: sums.meteredDistanceMi > 0 ? sums.costMinor : null,
+    costMinor: sums.costMinor,
     mpg: calculateMpg(sums.meteredDistanceMi, sums.fuelGal),
   }));
 };

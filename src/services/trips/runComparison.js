@@ -1,5 +1,6 @@
-import { mean, sum } from "simple-statistics";
+import { sum } from "simple-statistics";
 import { LOSS_CAUSES } from "../../constants/lossCauses";
+import { averageField } from "../../utils/fieldStatistics";
 import { calculateMpg } from "./economy";
 
 export const MIN_EARLIER_RUN_COUNT = 2;
@@ -16,14 +17,6 @@ const isFullyRecorded = (run) =>
   run.state === "ended" &&
   run.gapCount === 0 &&
   run.meteredDistanceMi >= MIN_METERED_SHARE * run.distanceMi;
-
-/** Returns the mean of `field` over the `runs` that have it, or null. */
-const averageField = (runs, field) => {
-  const values = runs
-    .map((run) => run[field])
-    .filter((value) => value !== null);
-  return values.length > 0 ? mean(values) : null;
-};
 
 const listLossReasons = (trip, runs) =>
   LOSS_CAUSES.flatMap(({ key, lossField }) => {

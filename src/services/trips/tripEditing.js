@@ -15,12 +15,9 @@ export const renameTrip = ({ database }, { tripId, name }) =>
   updateTrip(database, tripId, { name: name === "" ? null : name });
 
 /** Deletes `trip` with its samples, and updates the review of its week. */
-export const removeTrip = ({ database, platform }, { id, carId, weekStart }) =>
+export const removeTrip = ({ database }, { id, carId, weekStart }) =>
   database.transact(async (transaction) => {
     await deleteTrip(transaction, id);
     await deleteUnusedRoutes(transaction);
-    await recomputeWeeklyReview(
-      { database: transaction, platform },
-      { carId, weekStart },
-    );
+    await recomputeWeeklyReview(transaction, { carId, weekStart });
   });

@@ -33,7 +33,7 @@ test.each([
   ]);
 });
 
-test("judges a series by its latest reading", async () => {
+test("evaluates a series by its latest reading", async () => {
   await insertTripWithHealth(services, "2027-01-04", [{ coolantC: 110 }]);
   await insertTripWithHealth(services, "2027-01-05", [{ coolantC: 90 }]);
 

@@ -67,13 +67,19 @@ test("correcting the odometer corrects the car's odometer", async () => {
   expect((await loadOdometer()).odometerMi).toBe(5_000);
 });
 
-test("deleting the service deletes its expense and its odometer reading", async () => {
-  const [record] = await listRecords();
+describe("deleting the service", () => {
+  beforeEach(async () => {
+    const [record] = await listRecords();
+    await deleteServiceRecord(services.database, record.id);
+  });
 
-  await deleteServiceRecord(services.database, record.id);
+  test("deletes its expense", async () => {
+    expect(await listExpenses()).toEqual([]);
+  });
 
-  expect(await listExpenses()).toEqual([]);
-  expect(await loadOdometer()).toBeNull();
+  test("deletes its odometer reading", async () => {
+    expect(await loadOdometer()).toBeNull();
+  });
 });
 
 test("a failed expense write leaves the service unchanged", async () => {

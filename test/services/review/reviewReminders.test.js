@@ -65,3 +65,14 @@ test("disabling isWeeklyReviewReminderEnabled cancels only review reminders", as
 
   expect(await reconcileReminders()).toEqual([serviceReminder]);
 });
+
+test("a reminder that Android has not delivered by 18:05 is not cancelled", async () => {
+  const { reminderScheduler } = scenario.platform;
+  const lateReminders = await reminderScheduler.listScheduled();
+  reminderScheduler.listScheduled = async () => lateReminders;
+  const cancel = jest.spyOn(reminderScheduler, "cancel");
+
+  await scenario.reconcileAt("2027-01-10T18:05Z");
+
+  expect(cancel).not.toHaveBeenCalled();
+});

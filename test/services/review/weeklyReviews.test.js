@@ -140,7 +140,7 @@ describe("recomputeWeeklyReview", () => {
   const deleteReviewedTrip = async (trip) => {
     await scenario.reconcileAt(SUNDAY_18_00);
     await deleteTrip(scenario.database, trip.id);
-    await recomputeWeeklyReview(scenario, trip);
+    await recomputeWeeklyReview(scenario.database, trip);
   };
 
   test("removes a deleted trip from the review", async () => {

@@ -8,7 +8,7 @@ const buildPoints = (engineStates) =>
 
 const buildEvent = (lat) => ({ lat, lng: lat === null ? null : -83 });
 
-test("buildRouteSegments splits where the engine state changes, without a hole", () => {
+test("buildRouteSegments splits where the engine state changes, with shared endpoints", () => {
   const points = buildPoints([true, true, false, null, true]);
 
   expect(buildRouteSegments(points)).toEqual([

@@ -137,7 +137,7 @@ describe("loadMonthReport", () => {
     ]);
   });
 
-  test("names the nearest months that have trips", async () => {
+  test("returns the nearest months that have trips", async () => {
     expect(await loadReport("2026-10-01")).toMatchObject({
       previousMonth: "2025-11-01",
       nextMonth: "2027-01-01",
