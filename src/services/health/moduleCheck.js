@@ -61,6 +61,7 @@ export const createWeakModuleTracker = (thresholdV) => {
   let modules = [];
   let previousReading = null;
   let readingCount = 0;
+  let repeatCount = 0;
 
   const addReading = (reading) => {
     if (!isUsableModuleReading(reading)) return;
@@ -70,7 +71,11 @@ export const createWeakModuleTracker = (thresholdV) => {
     if (moduleVoltages.length > modules.length) {
       modules = moduleVoltages.map(createModuleState);
       readingCount = 0;
-    } else if (areReadingsIdentical(reading, previousReading)) return;
+      repeatCount = 0;
+    } else if (areReadingsIdentical(reading, previousReading)) {
+      repeatCount += 1;
+      return;
+    }
 
     previousReading = reading;
     readingCount += 1;
@@ -89,7 +94,10 @@ export const createWeakModuleTracker = (thresholdV) => {
   };
 
   const getResult = () => {
-    if (readingCount < MIN_CONSECUTIVE_LOW_COUNT) return null;
+    // A parked pack repeats its readings, which can confirm only that no module is low.
+    const hasLowModule = modules.some((state) => state.consecutiveLowCount > 0);
+    const effectiveCount = readingCount + (hasLowModule ? 0 : repeatCount);
+    if (effectiveCount < MIN_CONSECUTIVE_LOW_COUNT) return null;
     const flagCounts = modules.map(({ flagCount }) => flagCount);
     const index = flagCounts.indexOf(Math.max(...flagCounts));
     return flagCounts[index] > 0

@@ -130,3 +130,17 @@ test("keeps the mean voltages when no block is weak", () => {
 
   expect(analyzeModuleReadings(readings, 0.3).moduleVoltages[2]).toBe(15.8);
 });
+
+test("has no result for one low reading repeated", () => {
+  const readings = Array(20).fill(buildBlockReading(2, LOW_THIRD_BLOCK));
+
+  expect(analyzeModuleReadings(readings, 0.3)).toBeNull();
+});
+
+test("finds no weak block in one balanced reading repeated", () => {
+  const readings = Array(20).fill(buildBlockReading(2));
+
+  expect(analyzeModuleReadings(readings, 0.3)).toMatchObject({
+    weakModuleIndex: null,
+  });
+});
