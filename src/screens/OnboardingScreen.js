@@ -39,7 +39,7 @@ export const OnboardingScreen = ({ navigation }) => {
           icon="car-hatchback"
           tone="success"
           title="Toyota and Lexus hybrids"
-          subtitle="See all models. No plug-ins."
+          subtitle="Prius, Camry, RAV4, ES, RX and more. No plug-ins."
           onPress={() => navigation.navigate("CompatibleCars")}
         />
         <PermissionRow name="bluetooth" />

@@ -11,7 +11,7 @@ import { useToast } from "../contexts/ToastContext";
 import { useDriveState } from "../hooks/useDriveState";
 import { usePermission } from "../hooks/usePermission";
 
-export const PairingScreen = ({ navigation }) => {
+export const PairingScreen = ({ navigation, route }) => {
   const showToast = useToast();
   const bluetoothPermission = usePermission("bluetooth");
   const isRecording = useDriveState((state) => state.isRecording);
@@ -58,7 +58,12 @@ export const PairingScreen = ({ navigation }) => {
         </>
       );
     }
-    return <PairingFlow onPaired={setPairedCar} />;
+    return (
+      <PairingFlow
+        initialDevice={route.params?.device}
+        onPaired={setPairedCar}
+      />
+    );
   };
 
   return <StackScreen title="Pair your adapter">{renderContent()}</StackScreen>;

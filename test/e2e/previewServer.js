@@ -15,11 +15,6 @@ export const startPreviewServer = async () => {
   const outputDirectory = await exportBundles(["--platform", "web", "dev"]);
   const server = createServer(async (request, response) => {
     const { pathname } = new URL(request.url, "http://localhost");
-    // Chromium requests this by itself, and logs a 404 as a console error.
-    if (pathname === "/favicon.ico") {
-      response.writeHead(204).end();
-      return;
-    }
     const filePath = path.join(
       outputDirectory,
       pathname === "/" ? "index.html" : pathname,

@@ -176,7 +176,7 @@ describe("editing the car", () => {
     await saveCarField(/^Official fuel economy/, "50");
     const { baselineGal } = await getTrip(database, "trip-1");
 
-    await saveCarField(/^Average driver/, "25");
+    await saveCarField(/^Official fuel economy/, "25");
 
     expect((await getTrip(database, "trip-1")).baselineGal).toBeCloseTo(
       2 * baselineGal,

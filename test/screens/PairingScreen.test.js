@@ -5,7 +5,9 @@ import { buildCar } from "../helpers/builders";
 import { advanceTime, enterText, pressButton } from "../helpers/renderApp";
 import {
   renderAppWithSimulator,
+  renderRecordingApp,
   selectAdapter,
+  setAdapterPlugged,
 } from "../helpers/simulatedDriving";
 
 test("a device is listed with its name and signal strength", async () => {
@@ -80,6 +82,30 @@ test("a hybrid without a VIN is saved with the model and year that the driver pi
   expect(await listCars(app.services.database)).toMatchObject([
     { vin: null, model: "Prius v", year: 2014 },
   ]);
+});
+
+describe("with the paired adapter moved to a second Prius", () => {
+  beforeEach(async () => {
+    const app = await renderRecordingApp();
+    await pressButton("End");
+    await setAdapterPlugged(app, false);
+    app.simulator.setVehicle(GENERATED_VEHICLES.gen2);
+    await setAdapterPlugged(app, true);
+    await advanceTime(app.platform, 60_000);
+
+    await pressButton("Add this car");
+    await advanceTime(app.platform, 60_000);
+  });
+
+  test("Add this car identifies it without a scan", () => {
+    expect(screen.getByText("2008 Toyota Prius")).toBeVisible();
+  });
+
+  test("the suggested nickname has the model year", () => {
+    expect(screen.getByLabelText("Nickname")).toHaveDisplayValue(
+      "My 2008 Prius",
+    );
+  });
 });
 
 describe("the new car form", () => {

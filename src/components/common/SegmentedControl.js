@@ -8,6 +8,11 @@ import { Touchable } from "./Touchable";
 /** A full-width radio group over two or three `options` of `{ value, label }`. `label` names it for screen readers. */
 export const SegmentedControl = ({ label, options, value, onChange }) => {
   const palette = usePalette();
+  const minWidth = `${Math.floor(100 / options.length)}%`;
+  const selectedStyle = {
+    backgroundColor: palette.card,
+    borderColor: palette.primary,
+  };
   return (
     <Row
       role="radiogroup"
@@ -23,14 +28,11 @@ export const SegmentedControl = ({ label, options, value, onChange }) => {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              isSelected && { backgroundColor: palette.primaryFill },
-            ]}
+            style={[styles.segment, { minWidth }, isSelected && selectedStyle]}
           >
             <AppText
               variant="label"
-              color={isSelected ? "onFill" : "text"}
+              color={isSelected ? "primaryText" : "text"}
               isCentered
             >
               {option.label}
@@ -46,9 +48,10 @@ const styles = StyleSheet.create({
   track: { flexWrap: "wrap", borderRadius: RADII.row },
   segment: {
     flexGrow: 1,
-    minWidth: "30%",
     justifyContent: "center",
-    paddingHorizontal: 8,
+    paddingHorizontal: 2,
+    borderWidth: 1.5,
+    borderColor: "transparent",
     borderRadius: RADII.row,
   },
 });

@@ -15,7 +15,11 @@ export const ConnectionState = () => {
   const connectionProblem = useDriveState((state) => state.connectionProblem);
   const problemCode =
     connectionStatus === "ignitionOff" ? connectionStatus : connectionProblem;
-  const handlePair = () => navigation.navigate("Pairing");
+  // An unknown car answers through the saved adapter, so it needs no scan.
+  const handlePair = () =>
+    navigation.navigate("Pairing", {
+      device: problemCode === "unknownCar" ? adapter : null,
+    });
 
   if (adapter === null) {
     return (

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
+import { useDriveFigureScale } from "../../hooks/useDriveFigureScale";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
@@ -7,6 +8,7 @@ import { Row } from "../common/Row";
 
 /** Shows `selectText(liveState)`, and renders again only when that text changes. */
 export const LiveTile = ({ liveStore, selectText, icon, tone, label }) => {
+  const scale = useDriveFigureScale();
   const text = useStore(liveStore, selectText);
   return (
     <Card accessible aria-label={`${label}: ${text}`} style={styles.tile}>
@@ -14,7 +16,7 @@ export const LiveTile = ({ liveStore, selectText, icon, tone, label }) => {
         variant="score"
         allowFontScaling={false}
         numberOfLines={1}
-        style={styles.value}
+        style={{ fontSize: 40 * scale, lineHeight: 46 * scale }}
       >
         {text}
       </AppText>
@@ -36,5 +38,4 @@ const styles = StyleSheet.create({
     gap: 0,
     padding: 0,
   },
-  value: { fontSize: 40, lineHeight: 46 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useDriveFigureScale } from "../../hooks/useDriveFigureScale";
 import { useFormatter } from "../../hooks/useFormatter";
 import { AppText } from "../common/AppText";
 
@@ -8,6 +9,12 @@ export const SpeedReadout = ({ liveStore }) => {
   const speedText = useStore(liveStore, ({ speedKmh }) =>
     formatter.formatValue("speedKmh", speedKmh),
   );
+  const scale = useDriveFigureScale();
+  const speedStyle = {
+    fontSize: 104 * scale,
+    lineHeight: 120 * scale,
+    marginVertical: -14 * scale,
+  };
   const unitLabel = formatter.getUnitLabel("speedKmh");
 
   return (
@@ -16,7 +23,7 @@ export const SpeedReadout = ({ liveStore }) => {
       aria-label={`Speed: ${speedText} ${unitLabel}`}
       style={styles.readout}
     >
-      <AppText variant="score" allowFontScaling={false} style={styles.speed}>
+      <AppText variant="score" allowFontScaling={false} style={speedStyle}>
         {speedText}
       </AppText>
       <AppText variant="strong" color="secondaryText" allowFontScaling={false}>
@@ -28,5 +35,4 @@ export const SpeedReadout = ({ liveStore }) => {
 
 const styles = StyleSheet.create({
   readout: { flex: 1, alignItems: "center", justifyContent: "center" },
-  speed: { fontSize: 104, lineHeight: 120, marginVertical: -14 },
 });

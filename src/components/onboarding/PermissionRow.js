@@ -14,7 +14,7 @@ const PERMISSION_TEXTS = {
   location: {
     icon: "map-marker",
     title: "Location",
-    reason: "To map trips, even with the screen off",
+    reason: "To map your trips",
     deniedReason:
       "Without location, trips have no map and record only while the app is on screen.",
   },

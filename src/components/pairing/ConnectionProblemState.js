@@ -10,7 +10,10 @@ export const ConnectionProblemState = ({ code, onRetry, onPair }) => {
     CONNECTION_PROBLEMS[code] ?? CONNECTION_PROBLEMS.connectionFailed;
   const actions = {
     retry: { label: "Try again", onPress: onRetry },
-    pairing: { label: "Choose adapter", onPress: onPair },
+    pairing: {
+      label: code === "unknownCar" ? "Add this car" : "Choose adapter",
+      onPress: onPair,
+    },
     systemSettings: {
       label: "Open system settings",
       onPress: permissions.openSystemSettings,

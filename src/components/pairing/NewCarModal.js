@@ -2,6 +2,7 @@ import { getYear } from "date-fns/getYear";
 import { useServices } from "../../contexts/ServicesContext";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useCars } from "../../hooks/useSelectedCar";
 import { getModelProfile } from "../../services/vehicle/modelTable";
 import { buildNewCarFormSchema } from "../../services/vehicle/newCarFormSchema";
 import { formatCarModel } from "../../utils/carNames";
@@ -11,15 +12,23 @@ import { QuantityField } from "../common/QuantityField";
 import { TextField } from "../common/TextField";
 import { UnitSystemField } from "../settings/UnitSystemField";
 
+/** Adds the model year when the plain name is already one of `cars`. */
+const suggestNickname = ({ model, year }, cars) => {
+  const nickname = `My ${model}`;
+  const isTaken = cars.some((car) => car.nickname === nickname);
+  return isTaken && year ? `My ${year} ${model}` : nickname;
+};
+
 /** Asks for what the car did not report about `vehicle`, a `{ vin, make, model, year }`. */
 export const NewCarModal = ({ vehicle, onSubmit, onClose }) => {
   const { clock } = useServices().platform;
   const formatter = useFormatter();
+  const { data: cars = [] } = useCars();
   const hasRating = getModelProfile(vehicle).combinedMpg !== null;
   const form = useSchemaForm(
     buildNewCarFormSchema(formatter, getYear(clock.getTimeMs())),
     {
-      nickname: `My ${vehicle.model}`,
+      nickname: suggestNickname(vehicle, cars),
       year: String(vehicle.year ?? ""),
       fuelPriceMilli: "",
       referenceMpg: "",

@@ -7,8 +7,11 @@ import { DeviceList } from "./DeviceList";
 import { NewCarStep } from "./NewCarStep";
 import { UnsupportedVehicleState } from "./UnsupportedVehicleState";
 
-/** Scans, identifies the car behind the chosen device, and calls `onPaired(car)` once it is saved. */
-export const PairingFlow = ({ onPaired }) => {
+/**
+ * Scans, identifies the car behind the chosen device, and calls `onPaired(car)`
+ * once it is saved. `initialDevice` skips the scan.
+ */
+export const PairingFlow = ({ initialDevice, onPaired }) => {
   const { pairing, refreshDerivedData } = useServices();
   const {
     mutate: identifyVehicle,
@@ -26,12 +29,12 @@ export const PairingFlow = ({ onPaired }) => {
     },
   });
 
-  useEffect(
-    () => () => {
+  useEffect(() => {
+    if (initialDevice) identifyVehicle(initialDevice);
+    return () => {
       pairing.cancel();
-    },
-    [pairing],
-  );
+    };
+  }, [identifyVehicle, initialDevice, pairing]);
 
   if (status === "idle") return <DeviceList onSelect={identifyVehicle} />;
   if (status === "pending" || identification?.outcome === "knownCar") {
