@@ -51,6 +51,21 @@ describe.each(POLL_RATES_HZ)("at %d Hz", (rateHz) => {
     expect(listEvents(phases, rateHz)).toEqual(["regenLimit", "escalation"]);
   });
 
+  test("counts a stop once when the braking eases for 2.4 s halfway", () => {
+    const phases = [
+      { durationSec: 3, speedKmh: 70 },
+      { durationSec: 2, speedKmh: 70, toSpeedKmh: 44 },
+      { durationSec: 2.4, speedKmh: 44, toSpeedKmh: 38 },
+      { durationSec: 3, speedKmh: 38, toSpeedKmh: 0 },
+    ];
+
+    const episodeStarts = listEvents(phases, rateHz).filter(
+      (event) => event !== "escalation",
+    );
+
+    expect(episodeStarts).toHaveLength(1);
+  });
+
   test("shows one warning for each of two stops", () => {
     const stop = buildSpeedChangePhases(50, 0, 0.4);
 
