@@ -61,10 +61,11 @@ export const initializeAdapter = async (
   for (const command of ["ATE0", "ATL0", "ATS0", "ATH1"]) {
     await applySetting(exchange, command);
   }
-  const usesOtherProtocol =
+  const hasOtherProtocol =
     shouldSearchProtocols && (await detectOtherProtocol(exchange));
   await applySetting(exchange, "ATSP6");
   await applySetting(exchange, "ATAT1");
-  await sendFirstRequest(exchange, FIRST_REQUEST_TIMEOUT_MS);
-  return { usesOtherProtocol };
+  const { status } = await sendFirstRequest(exchange, FIRST_REQUEST_TIMEOUT_MS);
+  // The search stops at the first protocol that answers, and a car may have two.
+  return { usesOtherProtocol: hasOtherProtocol && status !== "ok" };
 };

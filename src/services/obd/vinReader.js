@@ -6,6 +6,8 @@ import { VIN_PAYLOAD_PREFIX, VIN_REQUEST } from "./vinMasking";
 // An ECU may announce "response pending" and take 5 s more.
 const VIN_TIMEOUT_MS = 7000;
 const PADDING_BYTES = [0x00, 0x20, 0xff];
+// A replacement ECU that was never programmed may repeat one character.
+const PLACEHOLDER_VIN = /^(.)\1+$/;
 
 // The first read after ignition-on often fails. The physical header serves
 // adapters that cannot receive a multi-frame reply to a broadcast.
@@ -28,7 +30,7 @@ export const extractVin = (messages) =>
   Object.keys(messages)
     .sort()
     .map((canId) => decodeVinPayload(messages[canId]))
-    .find((vin) => VIN_FORMAT.test(vin)) ?? null;
+    .find((vin) => VIN_FORMAT.test(vin) && !PLACEHOLDER_VIN.test(vin)) ?? null;
 
 /** Resolves to the car's 17-character VIN, or to null when it gives none. */
 export const readVin = async (session) => {

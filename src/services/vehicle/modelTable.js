@@ -70,7 +70,7 @@ export const getModelProfile = ({ make, model, year, family = "standard" }) => {
   );
   const row = entry ? findNearestRow(entry.rows, year) : {};
   const curbWeightLb = row.curbWeightLb ?? DEFAULT_CURB_WEIGHT_LB;
-  const glideThreshold = getGlideThreshold({ model, year, family });
+  const glideThreshold = getGlideThreshold({ model, family });
   return {
     combinedMpg: row.combinedMpg ?? null,
     tankGal: row.tankGal ?? null,

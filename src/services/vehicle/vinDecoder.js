@@ -11,7 +11,9 @@ const NO_YEAR_CODE = "0";
 const SUPPORTED_MAKES = ["toyota", "lexus"];
 const LEXUS_WMIS = ["JTH", "JTJ", "JT6", "JT8", "2T2", "58A"];
 const TOYOTA_JAPAN_WMI_PREFIX = "JT";
-const UNLISTED_TOYOTA_WMIS = ["4TA", "AHT", "6T1", "MR1", "MR2", "8AJ", "9BR"];
+// Plants without a row in the table. The probe decides whether their cars are full hybrids.
+const UNLISTED_TOYOTA_WMI =
+  /^(4TA|6T1|8AJ|9BR|AHT|LFM|LVG|MBJ|MHF|MR1|MR2|PN1|RKL|RL4)$/;
 // In the table only because Subaru builds the Toyota 86.
 const SUBARU_WMI = "JF1";
 
@@ -44,7 +46,7 @@ const findMakeByWmi = (wmi) => {
   if (wmi === SUBARU_WMI) return null;
   const isToyota =
     wmi.startsWith(TOYOTA_JAPAN_WMI_PREFIX) ||
-    UNLISTED_TOYOTA_WMIS.includes(wmi) ||
+    UNLISTED_TOYOTA_WMI.test(wmi) ||
     findModelByPattern(([patternWmi]) => patternWmi === wmi);
   return isToyota ? "toyota" : null;
 };

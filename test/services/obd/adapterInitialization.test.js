@@ -37,12 +37,22 @@ describe("adapter initialization", () => {
     ["UNABLE TO CONNECT", false],
   ])("sets usesOtherProtocol after %j to %s", async (replyText, expected) => {
     const adapter = createScriptedAdapter({
-      "0100": [`SEARCHING...\r${replyText}`],
+      "0100": [`SEARCHING...\r${replyText}`, "NO DATA"],
     });
 
     const session = await adapter.openSession({ isPairing: true });
 
     expect(session.usesOtherProtocol).toBe(expected);
+  });
+
+  test("accepts a car that answers on both 29-bit and 11-bit CAN", async () => {
+    const adapter = createScriptedAdapter({
+      "0100": ["18DAF11006410000180000", "7E806410000180000"],
+    });
+
+    const session = await adapter.openSession({ isPairing: true });
+
+    expect(session.usesOtherProtocol).toBe(false);
   });
 
   test("repeats a lost or refused ATZ", async () => {

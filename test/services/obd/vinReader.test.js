@@ -29,14 +29,16 @@ describe("readVin", () => {
     expect(await readVin(session)).toBe(VIN);
   });
 
-  test.each(["\0".repeat(17), VIN.slice(1), VIN.replace("0", "O")])(
-    "returns null for %j",
-    async (text) => {
-      const session = createStubSession({
-        "7DF 0902": { "7E8": buildVinPayload(text) },
-      });
+  test.each([
+    "\0".repeat(17),
+    "0".repeat(17),
+    VIN.slice(1),
+    VIN.replace("0", "O"),
+  ])("returns null for %j", async (text) => {
+    const session = createStubSession({
+      "7DF 0902": { "7E8": buildVinPayload(text) },
+    });
 
-      expect(await readVin(session)).toBeNull();
-    },
-  );
+    expect(await readVin(session)).toBeNull();
+  });
 });

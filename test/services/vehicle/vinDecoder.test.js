@@ -33,6 +33,7 @@ test("returns a model without a year when position 10 is 0", () => {
 
 test.each([
   ["JTDZZZZZ0V3000001", "toyota"],
+  ["LVGZZZZZ0V3000001", "toyota"],
   ["JTHZZZZZ0V3000001", "lexus"],
 ])("keeps make and year of the unlisted pattern %s", (vin, make) => {
   expect(decodeVin(vin)).toEqual({ ...OTHER_MAKE, make, year: 2027 });
