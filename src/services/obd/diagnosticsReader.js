@@ -3,7 +3,7 @@ import {
   BATTERY_HEADER,
   ENGINE_REPLY_ID,
   getReplyId,
-  HYBRID_REPLY_ID,
+  POWERTRAIN_REPLY_IDS,
   TNGA_BATTERY_HEADER,
   TNGA_ENGINE_HEADER,
 } from "./ecuAddresses";
@@ -11,11 +11,14 @@ import { isParameterSupported } from "./parameterSupport";
 import { decodeMonitorStatus } from "./readinessDecoder";
 import { isRefusal, retryUntilOk } from "./replyStatus";
 import { FAMILIES } from "./signals/families";
-import { decodeTroubleCodes } from "./troubleCodeDecoder";
+import {
+  decodeTroubleCodes,
+  KWP_CODE_REQUEST,
+  UDS_CODE_REQUEST,
+} from "./troubleCodeDecoder";
 
 // An ECU may announce "response pending" and take 5 s more.
 const CODE_TIMEOUT_MS = 7000;
-const EMISSION_REPLY_IDS = [ENGINE_REPLY_ID, HYBRID_REPLY_ID];
 const ECU_BY_REPLY_ID = {
   [ENGINE_REPLY_ID]: "engine",
   [getReplyId(TNGA_ENGINE_HEADER)]: "engine",
@@ -44,26 +47,45 @@ const broadcastCodeRequest = (session, request) =>
   collectBroadcastReplies(session, {
     request,
     timeoutMs: CODE_TIMEOUT_MS,
-    expectedReplyIds: EMISSION_REPLY_IDS,
+    expectedReplyIds: POWERTRAIN_REPLY_IDS,
   });
 
 const readStoredCodes = async (session) => {
   const { messages } = await broadcastCodeRequest(session, "03");
-  return summarizeReplies(messages, EMISSION_REPLY_IDS);
+  return summarizeReplies(messages, POWERTRAIN_REPLY_IDS);
 };
 
 /** Older cars lack services 07 or 0A, so only a transmission fault is a failure. */
 const readOptionalCodes = async (session, request) => {
   const { status, messages } = await broadcastCodeRequest(session, request);
   const hasFailed = status !== "ok" && !isRefusal(status);
-  return summarizeReplies(messages, hasFailed ? EMISSION_REPLY_IDS : []);
+  return summarizeReplies(messages, hasFailed ? POWERTRAIN_REPLY_IDS : []);
 };
 
-const readManufacturerCodes = async (session, { header, request }) => {
-  const { messages } = await retryUntilOk(() =>
-    session.sendRequest({ header, request, timeoutMs: CODE_TIMEOUT_MS }),
+/** An ECU that rejects its family's `request` may belong to the other generation. */
+const requestManufacturerCodes = async (session, { header, request }) => {
+  const sendCodeRequest = (codeRequest) =>
+    retryUntilOk(() =>
+      session.sendRequest({
+        header,
+        request: codeRequest,
+        timeoutMs: CODE_TIMEOUT_MS,
+      }),
+    );
+  const reply = await sendCodeRequest(request);
+  if (reply.status !== "negativeResponse") return reply;
+  return sendCodeRequest(
+    request === UDS_CODE_REQUEST ? KWP_CODE_REQUEST : UDS_CODE_REQUEST,
   );
-  return summarizeReplies(messages, [getReplyId(header)]);
+};
+
+const readManufacturerCodes = async (session, target) => {
+  const { status, messages } = await requestManufacturerCodes(session, target);
+  const isUnavailable = target.isOptional && isRefusal(status);
+  return summarizeReplies(
+    messages,
+    isUnavailable ? [] : [getReplyId(target.header)],
+  );
 };
 
 const readMonitorStatus = async (session) => {

@@ -24,3 +24,5 @@ export const isLegislatedHeader = (header) => /^7(DF|E[0-7])$/.test(header);
 
 export const ENGINE_REPLY_ID = getReplyId(ENGINE_HEADER);
 export const HYBRID_REPLY_ID = getReplyId(HYBRID_HEADER);
+// Every full hybrid answers a broadcast from these two.
+export const POWERTRAIN_REPLY_IDS = [ENGINE_REPLY_ID, HYBRID_REPLY_ID];

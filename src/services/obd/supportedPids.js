@@ -1,4 +1,4 @@
-import { ENGINE_REPLY_ID, HYBRID_REPLY_ID } from "./ecuAddresses";
+import { POWERTRAIN_REPLY_IDS } from "./ecuAddresses";
 import { formatHexByte, isBitSet, parseHexBytes } from "./hexBytes";
 import { collectBroadcastReplies } from "./broadcastReader";
 
@@ -14,10 +14,19 @@ export const decodePidBitmap = (payload) => {
     .map((index) => formatHexByte(bitmapPid + index + 1));
 };
 
+/** Resolves to the reply IDs of the ECUs that answer a broadcast now. */
+export const readReplyIds = async (session) => {
+  const { messages } = await collectBroadcastReplies(session, {
+    request: "0100",
+    expectedReplyIds: POWERTRAIN_REPLY_IDS,
+  });
+  return Object.keys(messages);
+};
+
 /** Resolves to the mode 01 PIDs that each ECU lists, by reply ID. */
 export const readSupportedPids = async (session) => {
   const pidsByReplyId = {};
-  let expectedReplyIds = [ENGINE_REPLY_ID, HYBRID_REPLY_ID];
+  let expectedReplyIds = POWERTRAIN_REPLY_IDS;
   let bitmapPid = 0;
   while (expectedReplyIds.length > 0 && bitmapPid <= LAST_BITMAP_PID) {
     const { messages } = await collectBroadcastReplies(session, {

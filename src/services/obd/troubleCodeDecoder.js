@@ -1,5 +1,10 @@
 import { isBitSet, parseHexBytes } from "./hexBytes";
 
+// KWP2000 readDiagnosticTroubleCodes.
+export const KWP_CODE_REQUEST = "13B0";
+// UDS reportDTCByStatusMask for the pending and confirmed bits.
+export const UDS_CODE_REQUEST = "19020C";
+
 const SYSTEM_LETTERS = "PCBU";
 const STATUS_BY_SERVICE = {
   43: "stored",

@@ -1,11 +1,10 @@
 import { probeCapabilities } from "./capabilityProbe";
 import { getReplyId, HYBRID_REPLY_ID, PLUG_IN_HEADER } from "./ecuAddresses";
-import { isIgnitionOn } from "./ignition";
 import { createParameterProbe } from "./parameterProbe";
 import { FAMILIES } from "./signals/families";
 import { STANDARD_PIDS } from "./signals/standardSignals";
 import { CELL_VOLTAGES } from "./signals/tngaSignals";
-import { readSupportedPids } from "./supportedPids";
+import { readReplyIds, readSupportedPids } from "./supportedPids";
 
 // Plug-in packs have 72 cells or more.
 const MAX_FULL_HYBRID_CELL_COUNT = 70;
@@ -63,6 +62,22 @@ const classifyVehicle = async (session, pidsByReplyId) => {
   return { status: "supported", reason: null, capabilities };
 };
 
+/** Resolves to the `result`, and `hasLateEcu` when an ECU first answered after the PID lists were read. */
+const runProbePass = async (session) => {
+  const pidsByReplyId = await readSupportedPids(session);
+  if (Object.keys(pidsByReplyId).length === 0) {
+    return { result: IGNITION_OFF_RESULT, hasLateEcu: false };
+  }
+  const result = await classifyVehicle(session, pidsByReplyId);
+  session.retainLog();
+  const replyIds = await readReplyIds(session);
+  return {
+    // A car that was switched off meanwhile would seem to lack the remaining parameters.
+    result: replyIds.length > 0 ? result : IGNITION_OFF_RESULT,
+    hasLateEcu: replyIds.some((replyId) => !(replyId in pidsByReplyId)),
+  };
+};
+
 /**
  * Resolves to `{ status, reason, capabilities }`. `status` is "supported" (with
  * `capabilities`), "unsupported" (with `reason` "plugIn" or "notHybrid") or
@@ -72,12 +87,6 @@ export const probeVehicle = async (session) => {
   if (session.usesOtherProtocol) {
     return buildRefusal("notHybrid");
   }
-  const pidsByReplyId = await readSupportedPids(session);
-  if (Object.keys(pidsByReplyId).length === 0) {
-    return IGNITION_OFF_RESULT;
-  }
-  const result = await classifyVehicle(session, pidsByReplyId);
-  session.retainLog();
-  // A car that was switched off meanwhile would seem to lack the remaining parameters.
-  return (await isIgnitionOn(session)) ? result : IGNITION_OFF_RESULT;
+  const { result, hasLateEcu } = await runProbePass(session);
+  return hasLateEcu ? (await runProbePass(session)).result : result;
 };

@@ -83,6 +83,48 @@ describe("readDiagnostics", () => {
     expect(failedEcus).toEqual(["hybrid"]);
   });
 
+  test.each(["noData", "negativeResponse"])(
+    "accepts %s to the direct request of an engine ECU that answers mode 03",
+    async (status) => {
+      const { failedEcus } = await readWithReplies("tnga", {
+        "700 19020C": status,
+      });
+
+      expect(failedEcus).toEqual([]);
+    },
+  );
+
+  test("reports an engine ECU whose direct request times out as failed", async () => {
+    const { failedEcus } = await readWithReplies("tnga", {
+      "700 19020C": "timeout",
+    });
+
+    expect(failedEcus).toEqual(["engine"]);
+  });
+
+  test.each([
+    [
+      "gen3",
+      {
+        "7E2 13B0": "negativeResponse",
+        "7E2 19020C": { "7EA": "5902FF0A800008" },
+      },
+    ],
+    [
+      "tnga",
+      { "7D2 19020C": "negativeResponse", "7D2 13B0": { "7DA": "53010A80" } },
+    ],
+    ["standard", { "7E2 13B0": { "7EA": "53010A80" } }],
+  ])(
+    "reads the hybrid ECU of a %s car with the service that it accepts",
+    async (family, replies) => {
+      expect(await readWithReplies(family, replies)).toMatchObject({
+        codes: [{ code: "P0A80", ecu: "hybrid", status: "stored" }],
+        failedEcus: [],
+      });
+    },
+  );
+
   test("repeats a broadcast that lacks one ECU's reply", async () => {
     const { codes } = await readWithReplies("standard", {
       "7DF 03": [{ "7E8": "4300" }, { "7EA": "43010A93" }],

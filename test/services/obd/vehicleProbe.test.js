@@ -109,6 +109,23 @@ describe("probeVehicle", () => {
     expect(status).toBe("ignitionOff");
   });
 
+  test.each([1000, 3000])(
+    "finds all capabilities of a car whose hybrid ECU starts %i ms late",
+    async (delayMs) => {
+      const { clock, simulator, session } = await openSimulatedSession({
+        vehicle: GENERATED_VEHICLES.gasOnly,
+      });
+      clock.startTimeout(
+        () => simulator.setVehicle(GENERATED_VEHICLES.gen3),
+        delayMs,
+      );
+
+      const result = await clock.runUntilSettled(probeVehicle(session));
+
+      expect(result).toEqual(await probeGeneratedVehicle("gen3"));
+    },
+  );
+
   test("refuses a car on another protocol without a request", async () => {
     expect((await probeVehicle({ usesOtherProtocol: true })).status).toBe(
       "unsupported",

@@ -1,3 +1,5 @@
+import { HYBRID_HEADER } from "../ecuAddresses";
+import { KWP_CODE_REQUEST } from "../troubleCodeDecoder";
 import { GEN2_FAMILY } from "./gen2Signals";
 import { GEN3_FAMILY } from "./gen3Signals";
 import { TNGA_FAMILY } from "./tngaSignals";
@@ -6,7 +8,9 @@ const STANDARD_FAMILY = {
   blockParameters: [],
   speedParameters: [],
   queries: [],
-  troubleCodeRequests: [],
+  troubleCodeRequests: [
+    { header: HYBRID_HEADER, request: KWP_CODE_REQUEST, isOptional: true },
+  ],
 };
 
 /**
@@ -15,7 +19,8 @@ const STANDARD_FAMILY = {
  * - `blockParameters`: the block or cell voltages and the current.
  * - `batchParameters` (optional): those that one ECU may answer in one reply.
  * - `speedParameters`: speed from a physical header, best first.
- * - `queries` and `troubleCodeRequests`.
+ * - `queries`: what is polled, and when.
+ * - `troubleCodeRequests`: a healthy car may refuse one that `isOptional`.
  *
  * A parameter is probed only if its `prerequisite` has answered and one of the
  * parameters in its `fallbackFor` has not.

@@ -1,6 +1,7 @@
 import { sum } from "simple-statistics";
 import { BATTERY_HEADER, ENGINE_HEADER, HYBRID_HEADER } from "../ecuAddresses";
 import { readWord, readWords } from "../hexBytes";
+import { KWP_CODE_REQUEST } from "../troubleCodeDecoder";
 import {
   BATTERY_INTERVAL_MS,
   defineQuery,
@@ -84,8 +85,8 @@ export const GEN2_FAMILY = {
     defineQuery([BRAKE_TORQUE], FAST_INTERVAL_MS, "deceleratingOnFastLink"),
   ],
   troubleCodeRequests: [
-    { header: ENGINE_HEADER, request: "13B0" },
-    { header: HYBRID_HEADER, request: "13B0" },
+    { header: ENGINE_HEADER, request: KWP_CODE_REQUEST, isOptional: true },
+    { header: HYBRID_HEADER, request: KWP_CODE_REQUEST },
     { header: BATTERY_HEADER, request: "1380" },
   ],
 };

@@ -1,5 +1,6 @@
 import { ENGINE_HEADER, HYBRID_HEADER } from "../ecuAddresses";
 import { readWord, readWords } from "../hexBytes";
+import { KWP_CODE_REQUEST } from "../troubleCodeDecoder";
 import { CHASSIS_QUERIES } from "./chassisSignals";
 import { defineQuery, RARE_INTERVAL_MS, SLOW_INTERVAL_MS } from "./queries";
 import {
@@ -102,7 +103,7 @@ export const GEN3_FAMILY = {
     ...CHASSIS_QUERIES,
   ],
   troubleCodeRequests: [
-    { header: ENGINE_HEADER, request: "13B0" },
-    { header: HYBRID_HEADER, request: "13B0" },
+    { header: ENGINE_HEADER, request: KWP_CODE_REQUEST, isOptional: true },
+    { header: HYBRID_HEADER, request: KWP_CODE_REQUEST },
   ],
 };

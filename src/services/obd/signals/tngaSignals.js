@@ -5,6 +5,7 @@ import {
   TNGA_HYBRID_HEADER,
 } from "../ecuAddresses";
 import { readUnsigned, readWords } from "../hexBytes";
+import { UDS_CODE_REQUEST } from "../troubleCodeDecoder";
 import { CHASSIS_QUERIES } from "./chassisSignals";
 import {
   BATTERY_INTERVAL_MS,
@@ -18,8 +19,6 @@ import { decodeBatteryTemperatureC, PACK_SIGNALS } from "./sharedFormulas";
 import { STANDARD_PIDS } from "./standardSignals";
 
 const KM_PER_ODOMETER_UNIT = { 1: 1, 2: KM_PER_MILE };
-// UDS reportDTCByStatusMask for the pending and confirmed bits.
-const TROUBLE_CODE_REQUEST = "19020C";
 
 /** Returns the mode 22 identifier 1Fxx, which has the layout of `standardPid` xx. */
 const defineMirror = (standardPid, header) => ({
@@ -126,11 +125,11 @@ export const TNGA_FAMILY = {
     ...CHASSIS_QUERIES,
   ],
   troubleCodeRequests: [
-    { header: TNGA_ENGINE_HEADER, request: TROUBLE_CODE_REQUEST },
-    { header: TNGA_HYBRID_HEADER, request: TROUBLE_CODE_REQUEST },
+    { header: TNGA_ENGINE_HEADER, request: UDS_CODE_REQUEST, isOptional: true },
+    { header: TNGA_HYBRID_HEADER, request: UDS_CODE_REQUEST },
     {
       header: TNGA_BATTERY_HEADER,
-      request: TROUBLE_CODE_REQUEST,
+      request: UDS_CODE_REQUEST,
       prerequisite: CELL_VOLTAGES,
     },
   ],
