@@ -8,7 +8,7 @@ import { median } from "simple-statistics";
 export const WEAK_THRESHOLDS_V = { block: 0.3, cell: 0.1 };
 
 // The ECU samples modules one after another, so a single reading under a changing load is noisy.
-export const MIN_CONSECUTIVE_LOW_COUNT = 3;
+const MIN_CONSECUTIVE_LOW_COUNT = 3;
 // A dead cell takes a twelfth off its block. Half the median is a sensing fault.
 const MAX_PLAUSIBLE_DEVIATION_SHARE = 0.5;
 
