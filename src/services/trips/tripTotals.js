@@ -12,8 +12,8 @@ import {
 import { EMPTY_LOSS_SUMS, isWarmingUp, measureFuelLosses } from "./lossCauses";
 import { appendSpeedReading, hasFreshSpeed } from "./speedHistory";
 
-// A longer interval between samples is a gap: what the car did in it is unknown.
-const MAX_SAMPLE_INTERVAL_MS = 5000;
+// A longer interval between speed readings is a gap: what the car did in it is unknown.
+export const MAX_SAMPLE_INTERVAL_MS = 5000;
 
 const EMPTY_SUMS = {
   distanceMi: 0,

@@ -3,6 +3,7 @@ import {
   addSampleToTotals,
   createTripTotals,
   getLiveTotals,
+  MAX_SAMPLE_INTERVAL_MS,
 } from "../../trips/tripTotals";
 import { createGlideCue } from "../cues/glideCue";
 import { createHardBrakeDetector } from "../cues/hardBrakeDetector";
@@ -10,8 +11,6 @@ import { createDelayDetector } from "./delayDetector";
 import { UNKNOWN_SIGNALS } from "./sampleAssembler";
 import { createStopSummaryTracker } from "./stopSummary";
 
-// The interval between speed readings above which the totals count a gap.
-const GAP_TIMEOUT_MS = 5000;
 export const NO_DATA_TIMEOUT_MS = 10 * MS_PER_MINUTE;
 const IDLE_TIMEOUT_MS = 10 * MS_PER_MINUTE;
 
@@ -35,7 +34,7 @@ export const createActiveTrip = ({ profile, startMs }) => {
   const getT = (nowMs) => Math.round(nowMs - startMs);
 
   const isInGap = (nowMs) =>
-    isLinkLost || getT(nowMs) - lastSpeedT > GAP_TIMEOUT_MS;
+    isLinkLost || getT(nowMs) - lastSpeedT > MAX_SAMPLE_INTERVAL_MS;
 
   const buildSample = ({ nowMs, signals, fix }, { isGap, isSpeedFresh }) => ({
     ...(isGap ? UNKNOWN_SIGNALS : signals),
