@@ -15,6 +15,11 @@ export const startPreviewServer = async () => {
   const outputDirectory = await exportBundles(["--platform", "web", "dev"]);
   const server = createServer(async (request, response) => {
     const { pathname } = new URL(request.url, "http://localhost");
+    // The export has no favicon, and Chromium logs its 404 as a console error.
+    if (pathname === "/favicon.ico") {
+      response.writeHead(204).end();
+      return;
+    }
     const filePath = path.join(
       outputDirectory,
       pathname === "/" ? "index.html" : pathname,
