@@ -1,3 +1,4 @@
+import { PEDAL_SENSOR_REST_PCT } from "../../src/services/demo/mode01Responder";
 import { VEHICLE_FINGERPRINTS } from "./faultEnvironment";
 
 // How long a condition lasts before the app can know it. Silence is a gap
@@ -9,12 +10,11 @@ const DETECTION_MS_BY_CONDITION = {
   locationRevoked: 4000,
 };
 
-// The resolution of each signal's encoding. The pedal also has a learned rest value.
+// The resolution of each signal's encoding.
 const TOLERANCES_BY_SIGNAL = {
   speedKmh: 1,
   rpm: 1,
   fuelRateLph: 0.15,
-  pedalPct: 1,
   pedalSensorPct: 1,
   coolantC: 1,
   ambientC: 1,
@@ -23,7 +23,6 @@ const TOLERANCES_BY_SIGNAL = {
   battVoltageV: 1,
   battTempC: 1,
 };
-const PEDAL_REST_PCT = 16;
 // A reply that takes longer has timed out.
 const REPLY_AGES_MS = [0, 500, 1000, 1500, 2000, 2500];
 
@@ -50,7 +49,7 @@ export const checkImpairmentShown = (environment) => {
 export const checkReadingValues = (reading, getTrueState) => {
   const trueStates = REPLY_AGES_MS.map((ageMs) => {
     const state = getTrueState(reading.atMs - ageMs);
-    const pedalSensorPct = state.pedalPct + PEDAL_REST_PCT;
+    const pedalSensorPct = state.pedalPct + PEDAL_SENSOR_REST_PCT;
     return {
       ...state,
       pedalSensorPct,

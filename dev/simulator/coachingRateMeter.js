@@ -5,7 +5,7 @@ import { MS_PER_SECOND } from "../../src/utils/units";
 const READING_NAMES = {
   speedKmh: ["speedKmh"],
   rpm: ["rpm"],
-  pedalPct: ["pedalPct", "pedalSensorPct"],
+  pedalPct: ["pedalTravelPct", "pedalSensorPct"],
   fuelRateLph: ["fuelRateLph"],
 };
 

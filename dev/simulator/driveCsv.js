@@ -1,11 +1,9 @@
 import Papa from "papaparse";
 import { min } from "simple-statistics";
+import { SENSOR_POINTS_PER_TRAVEL_PCT } from "../../src/services/vehicle/glideThresholds";
 import { MS_PER_HOUR } from "../../src/utils/units";
 import { UserError } from "../../src/utils/userError";
-import {
-  SENSOR_POINTS_PER_TRAVEL_PCT,
-  UNKNOWN_DRIVE_SIGNALS,
-} from "./vehicleState";
+import { UNKNOWN_DRIVE_SIGNALS } from "./vehicleState";
 
 const REQUIRED_COLUMNS = ["t", "speedKmh"];
 const BLOCK_COLUMN = /^block([1-9]\d?)V$/;

@@ -1,7 +1,3 @@
-// `pedalPct` is in points of the pedal sensor above its rest value. The sensor
-// reads about 16% released and 75% floored.
-export const SENSOR_POINTS_PER_TRAVEL_PCT = 0.59;
-
 /** The signals that a drive controls. Those that it lacks stay null while it plays. */
 export const UNKNOWN_DRIVE_SIGNALS = {
   speedKmh: null,

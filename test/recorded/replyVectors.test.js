@@ -69,6 +69,7 @@ const buildExpectedValues = (signals, expected) => {
   const values = {
     ...expected,
     catalystC: expected.catalystTempC,
+    pedalTravelPct: expected.pedalPct,
     acOn: expected.acPowerW > 0,
   };
   return Object.fromEntries(

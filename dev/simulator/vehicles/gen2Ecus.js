@@ -3,7 +3,7 @@ import {
   createSignalEncoder,
   encodePercent,
 } from "../../../src/services/demo/mode01Responder";
-import { SENSOR_POINTS_PER_TRAVEL_PCT } from "../vehicleState";
+import { SENSOR_POINTS_PER_TRAVEL_PCT } from "../../../src/services/vehicle/glideThresholds";
 import { distributePackVoltage } from "./batteryPack";
 import {
   createCodeListEncoder,

@@ -5,8 +5,8 @@ import { UNKNOWN_VALUE_TEXT } from "../../utils/numberFormat";
 import { AppText } from "../common/AppText";
 import { Row } from "../common/Row";
 
-// Ordinary driving stays in the first part of the pedal's travel, so the bar magnifies it.
-const FULL_SCALE_PEDAL_PCT = 70;
+// In sensor points: about two thirds of the pedal's travel, which covers ordinary driving.
+const FULL_SCALE_PEDAL_PCT = 40;
 
 const GLIDE_ZONE_LABELS = {
   full: "Glide zone",

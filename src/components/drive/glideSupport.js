@@ -14,7 +14,7 @@ export const getGlideSupport = (car) => {
     };
   }
   if (
-    !["pedalPct", "pedalSensorPct"].some((signal) =>
+    !["pedalTravelPct", "pedalSensorPct"].some((signal) =>
       canReportSignal(car, signal),
     )
   ) {

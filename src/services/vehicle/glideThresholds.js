@@ -1,5 +1,8 @@
-// The pedal position below which the engine can stay off, in points of the OBD
-// sensor above its rest value. Full pedal travel spans about 59 points.
+// `pedalPct` is in points of the OBD pedal sensor above its rest value. The
+// sensor reads about 16% released and 75% at full travel.
+export const SENSOR_POINTS_PER_TRAVEL_PCT = 0.59;
+
+// The `pedalPct` below which the engine can stay off.
 const RECORDED_THRESHOLDS = [
   { model: "Prius", family: "gen2", thresholdPct: 12 },
   { model: "Prius v", family: "gen3", thresholdPct: 11 },

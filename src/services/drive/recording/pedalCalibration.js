@@ -1,3 +1,5 @@
+import { SENSOR_POINTS_PER_TRAVEL_PCT } from "../../vehicle/glideThresholds";
+
 // Every recorded car reads about 16% with the pedal released.
 const TYPICAL_REST_PCT = 16;
 // A value outside this range is a corrupt reply or a pressed pedal.
@@ -31,3 +33,6 @@ export const createPedalCalibration = () => {
     return pedalPct > DEAD_BAND_PCT ? pedalPct : 0;
   };
 };
+
+export const convertTravelToSensorPoints = (travelPct) =>
+  travelPct === null ? null : travelPct * SENSOR_POINTS_PER_TRAVEL_PCT;

@@ -1,4 +1,7 @@
-import { createPedalCalibration } from "./pedalCalibration";
+import {
+  convertTravelToSensorPoints,
+  createPedalCalibration,
+} from "./pedalCalibration";
 
 // How long a value holds without a new reading: a few of its poll intervals.
 const EXPIRY_MS_BY_SIGNAL = {
@@ -52,6 +55,8 @@ export const createSampleAssembler = () => {
       for (const [signal, value] of Object.entries(values)) {
         if (signal === "pedalSensorPct") {
           addValue("pedalPct", calibratePedal(value), monotonicMs);
+        } else if (signal === "pedalTravelPct") {
+          addValue("pedalPct", convertTravelToSensorPoints(value), monotonicMs);
         } else if (signal in EXPIRY_MS_BY_SIGNAL) {
           addValue(signal, value, monotonicMs);
         }

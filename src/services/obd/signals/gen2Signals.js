@@ -67,7 +67,7 @@ const PEDAL = {
   request: "21C4",
   minByteCount: 3,
   fallbackFor: [STANDARD_PIDS.pedal],
-  signals: { pedalPct: (bytes) => decodePercent(bytes[2]) },
+  signals: { pedalTravelPct: (bytes) => decodePercent(bytes[2]) },
 };
 
 /** The 2004 to 2009 Prius. Its chassis ECUs are not on the diagnostic CAN bus. */

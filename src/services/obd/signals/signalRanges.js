@@ -7,7 +7,7 @@ const SIGNAL_RANGES = {
   ambientC: [-39, 70],
   // The sensor reads about 16% with the pedal released.
   pedalSensorPct: [1, 100],
-  pedalPct: [0, 100],
+  pedalTravelPct: [0, 100],
   mafGps: [0, 400],
   fuelRateGps: [0, 30],
   fuelRateLph: [0, 150],
