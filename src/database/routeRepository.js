@@ -34,7 +34,8 @@ export const deleteUnusedRoutes = (database) =>
 /** Sets `routeId`, which may be null, on all trips in `tripIds`. */
 export const assignRouteToTrips = (database, routeId, tripIds) =>
   database.run(
-    "UPDATE trips SET routeId = ? WHERE id IN (SELECT value FROM json_each(?))",
+    `UPDATE trips SET routeId = ?1
+     WHERE id IN (SELECT value FROM json_each(?2)) AND routeId IS NOT ?1`,
     [routeId, JSON.stringify(tripIds)],
   );
 
