@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createFakePlatform } from "../../dev/fakes/fakePlatform";
 import { App } from "../../src/App";
 import { getAppServices } from "../../src/services/appServices";
+import { listNativeViewViolations } from "./nativeViewRules";
 import { createTestServices } from "./testDatabase";
 
 // Lists, tabs and toasts update state from timers. Faked, they fire only inside `act`.
@@ -12,11 +13,15 @@ jest.useFakeTimers({
 const FLUSH_ROUND_COUNT = 4;
 const FLUSH_INTERVAL_MS = 20;
 
-/** Lets queries, and the queries that their results mount, finish inside `act`. */
+/**
+ * Lets queries, and the queries that their results mount, finish inside `act`.
+ * Then checks the rendered views for defects that only a phone would show.
+ */
 export const flushUpdates = async () => {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
     await act(() => jest.advanceTimersByTimeAsync(FLUSH_INTERVAL_MS));
   }
+  expect(listNativeViewViolations(screen.toJSON())).toEqual([]);
 };
 
 /**
