@@ -42,6 +42,15 @@ describe.each(["android", "ios"])("the %s release bundle", (platformName) => {
     );
   });
 
+  // An import from the root of a font package bundles all of its fonts.
+  test("contains only the three Inter weights and one icon font", async () => {
+    const { fileMetadata } = await readOutputJson("metadata.json");
+
+    expect(
+      fileMetadata[platformName].assets.filter(({ ext }) => ext === "ttf"),
+    ).toHaveLength(4);
+  });
+
   test("contains no file from dev/, test/ or relay/", async () => {
     expect(await listBundledFiles(platformName)).not.toContainEqual(
       expect.stringMatching(/^\/(dev|test|relay)\//),
