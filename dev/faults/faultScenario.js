@@ -13,11 +13,7 @@ const ADAPTER_LIMITS = [
   {},
   { supportsMultiPid: false },
   { supportsMultiPid: false, supportsMode22: false },
-  {
-    supportsResponseCount: false,
-    supportsFlowControl: false,
-    alwaysPrintsSpaces: true,
-  },
+  { supportsFlowControl: false, alwaysPrintsSpaces: true },
   { needsReceiveFilter: true, needsFlowControl: true },
 ];
 

@@ -1,10 +1,4 @@
-const REPLY_ID_OFFSET = 8;
-
 export const FRAME_TYPE = { single: "0", first: "1", consecutive: "2" };
-
-/** Returns the CAN ID on which the ECU addressed by `header` replies. */
-export const getReplyId = (header) =>
-  (parseInt(header, 16) + REPLY_ID_OFFSET).toString(16).toUpperCase();
 
 /** Returns one array of frames for each CAN ID in `frames`, keeping their order. */
 export const groupFramesByCanId = (frames) =>

@@ -1,14 +1,17 @@
 import { z } from "zod";
-import { BROADCAST_HEADER } from "../../src/services/demo/elm327Interpreter";
 import { splitIntoChunks } from "../../src/services/demo/hexEncoding";
 import { encodeFrames } from "../../src/services/demo/isoTpEncoder";
 import { answerMode01 } from "../../src/services/demo/mode01Responder";
-import { extractPayload, getReplyId, groupFramesByCanId } from "./canFrames";
+import {
+  BROADCAST_HEADER,
+  getReplyId,
+} from "../../src/services/obd/ecuAddresses";
+import { extractPayload, groupFramesByCanId } from "./canFrames";
 import { encodeVin } from "./vehicles/commonEncoders";
 import { createEcuNetwork } from "./vehicles/ecuNetwork";
 
 const VIN_REQUEST = "0902";
-// The tire ECU sits behind a gateway and hears only requests with this address.
+// The tire ECU is behind a gateway and receives only requests with this address.
 const EXTENDED_ADDRESSES = { 750: "2A" };
 const FRAME_LINE = /^([0-9A-F]{3})((?:[0-9A-F]{2})+)$/;
 

@@ -41,12 +41,8 @@ const findModel = (name) => {
 export const parseReplayOptions = (values) => {
   const { data, error } = optionsSchema.safeParse(values);
   if (error) {
-    const [
-      {
-        path: [name],
-        message,
-      },
-    ] = error.issues;
+    const { path, message } = error.issues[0];
+    const [name] = path;
     throw new UserError(
       `--${name} is ${JSON.stringify(values[name])}, expected ${message}`,
     );

@@ -1,10 +1,10 @@
-import { createVirtualClock } from "../fakes/virtualClock";
-import { createAdapterSimulator } from "./adapterSimulator";
 import { createAdapterLog } from "../../src/services/obd/adapterLog";
 import { openObdSession } from "../../src/services/obd/obdSession";
 import { createPollScheduler } from "../../src/services/obd/pollScheduler";
 import { probeVehicle } from "../../src/services/obd/vehicleProbe";
 import { createDeadlineScheduler } from "../../src/utils/deadlineScheduler";
+import { createVirtualClock } from "../fakes/virtualClock";
+import { createAdapterSimulator } from "./adapterSimulator";
 
 /** Opens a session on an adapter simulator with `simulatorOptions`. */
 export const openSimulatedSession = async (simulatorOptions) => {

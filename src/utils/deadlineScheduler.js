@@ -29,9 +29,6 @@ export const createDeadlineScheduler = (clock) => {
     return () => cancelDeadline(deadline);
   };
 
-  const waitFor = (delayMs) =>
-    new Promise((resolve) => schedule(resolve, delayMs));
-
   const runDueCallbacks = () => {
     const nowMs = clock.getMonotonicMs();
     [...pendingDeadlines]
@@ -40,5 +37,5 @@ export const createDeadlineScheduler = (clock) => {
       .forEach(runDeadline);
   };
 
-  return { schedule, waitFor, runDueCallbacks };
+  return { schedule, runDueCallbacks };
 };

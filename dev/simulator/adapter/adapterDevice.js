@@ -75,7 +75,7 @@ export const createAdapterDevice = ({
     },
     /** Drops the link once; the adapter accepts a new one at once. */
     dropConnection,
-    /** Resets the chip under a live link: a brownout, or a sleep if `isSilent`. */
+    /** Resets the chip while the link stays connected: a brownout, or a sleep if `isSilent`. */
     resetAdapter: ({ isSilent = false } = {}) =>
       chip.reset(isSilent ? null : "\r\rLV RESET"),
     /** Applies "split", "merged", "late" or "garbled" to the next reply. */

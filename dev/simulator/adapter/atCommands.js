@@ -1,15 +1,10 @@
 import {
   BASIC_AT_COMMANDS,
   defineSetter,
-  FACTORY_SETTINGS,
 } from "../../../src/services/demo/elm327Interpreter";
 
-const GENERAL_COMMANDS = [
-  { pattern: /^ATD$/, run: () => ({ settings: FACTORY_SETTINGS }) },
-  { pattern: /^ATDPN$/, run: ({ protocol }) => ({ lines: [protocol] }) },
-  // Accepted without effect, because commandsPerSecond sets all timing.
-  { pattern: /^AT(AT[0-2]|ST[0-9A-F]{2})$/, run: () => ({}) },
-];
+// Accepted without effect, because commandsPerSecond sets all timing.
+const ADAPTIVE_TIMING_COMMAND = { pattern: /^ATAT[0-2]$/, run: () => ({}) };
 
 // Without an argument, these commands clear their setting.
 const ADDRESSING_COMMANDS = [
@@ -36,7 +31,7 @@ const FLOW_CONTROL_COMMANDS = [
 /** Returns the AT commands that an adapter with `adapterLimits` understands. */
 export const listAtCommands = (adapterLimits) => [
   ...BASIC_AT_COMMANDS,
-  ...GENERAL_COMMANDS,
+  ADAPTIVE_TIMING_COMMAND,
   ...ADDRESSING_COMMANDS,
   ...(adapterLimits.supportsFlowControl ? FLOW_CONTROL_COMMANDS : []),
 ];

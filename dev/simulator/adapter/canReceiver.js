@@ -1,4 +1,5 @@
-import { FRAME_TYPE, getReplyId, groupFramesByCanId } from "../canFrames";
+import { getReplyId } from "../../../src/services/obd/ecuAddresses";
+import { FRAME_TYPE, groupFramesByCanId } from "../canFrames";
 
 const STANDARD_REPLY_ID = /^7E[89A-F]$/;
 const CLEAR_TO_SEND = "30";

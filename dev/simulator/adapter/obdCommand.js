@@ -5,8 +5,8 @@ import {
 import { extractPayload, FRAME_TYPE } from "../canFrames";
 import { receiveFrames } from "./canReceiver";
 
-// One CAN frame of request bytes, and an optional response-count digit.
-const OBD_COMMAND = /^((?:[0-9A-F]{2}){1,7})([1-9A-F])?$/;
+// One CAN frame of request bytes.
+const OBD_COMMAND = /^(?:[0-9A-F]{2}){1,7}$/;
 const CLONE_REQUEST_DIGIT_COUNT = 4;
 
 const AUTOMATIC_PROTOCOL = "0";
@@ -37,7 +37,7 @@ const formatWithoutHeader = (frame, settings) => {
   }
 };
 
-const transmitRequest = (request, maxLineCount, context) => {
+const transmitRequest = (request, context) => {
   const { settings, adapterLimits, bus } = context;
   const frames = bus.sendRequest({
     header: settings.header,
@@ -46,9 +46,9 @@ const transmitRequest = (request, maxLineCount, context) => {
   });
   const formatLine = settings.hasHeaders ? formatFrame : formatWithoutHeader;
   const hasSpaces = settings.hasSpaces || adapterLimits.alwaysPrintsSpaces;
-  return receiveFrames(frames, context)
-    .slice(0, maxLineCount)
-    .flatMap((frame) => formatLine(frame, { ...settings, hasSpaces }));
+  return receiveFrames(frames, context).flatMap((frame) =>
+    formatLine(frame, { ...settings, hasSpaces }),
+  );
 };
 
 const reportProtocolSearch = (lines, settings) => {
@@ -67,19 +67,13 @@ const reportProtocolSearch = (lines, settings) => {
  * adapterLimits, bus, random }`. Returns `{ settings, lines, extraDelayMs }`.
  */
 export const runObdCommand = (command, context) => {
-  const { settings, adapterLimits, bus } = context;
-  const [, request, countDigit] = OBD_COMMAND.exec(command) ?? [];
-  if (!request || (countDigit && !adapterLimits.supportsResponseCount)) {
-    return { settings, lines: ["?"] };
-  }
+  const { settings, bus } = context;
+  if (!OBD_COMMAND.test(command)) return { settings, lines: ["?"] };
   const isSearching = settings.protocol === AUTOMATIC_PROTOCOL;
   const canTransmit =
     !bus.hasError() &&
     (isSearching || settings.protocol.endsWith(CAN_PROTOCOL));
-  const maxLineCount = countDigit ? parseInt(countDigit, 16) : Infinity;
-  const lines = canTransmit
-    ? transmitRequest(request, maxLineCount, context)
-    : [];
+  const lines = canTransmit ? transmitRequest(command, context) : [];
 
   if (isSearching) return reportProtocolSearch(lines, settings);
   if (lines.length === 0) {

@@ -1,11 +1,13 @@
-import { BROADCAST_HEADER } from "../../../src/services/demo/elm327Interpreter";
 import {
   encodeByte,
   splitIntoChunks,
 } from "../../../src/services/demo/hexEncoding";
 import { encodeFrames } from "../../../src/services/demo/isoTpEncoder";
 import { answerMode01 } from "../../../src/services/demo/mode01Responder";
-import { getReplyId } from "../canFrames";
+import {
+  BROADCAST_HEADER,
+  getReplyId,
+} from "../../../src/services/obd/ecuAddresses";
 import { encodeUdsCodes } from "./commonEncoders";
 import { STANDARD_PID_ENCODERS } from "./standardPidEncoders";
 
@@ -39,7 +41,7 @@ const buildPayload = (ecu, { header, request }, state) => {
       STANDARD_PID_ENCODERS[pid](state),
     );
   }
-  // A broadcast carries only the standard services, and is never refused aloud.
+  // A broadcast carries only the standard services, and gets no negative response.
   if (header === BROADCAST_HEADER) {
     return service.startsWith("0")
       ? answerIdentifiers(ecu, request, state)
@@ -64,7 +66,7 @@ const isAddressed = (ecu, { header, extendedAddress }) => {
 /**
  * Returns `answerRequest({ header, extendedAddress, request }, state)`, which
  * yields the reply frames of `ecus`. Each ECU has a physical `header` and may have:
- * - `pids`: its mode 01 PIDs; only such an ECU hears a broadcast;
+ * - `pids`: its mode 01 PIDs; only such an ECU receives a broadcast;
  * - `encoders`: request to a function from the state to hex data, or null to refuse;
  * - `udsName`: the `ecu` of the trouble codes that it reports in service 19;
  * - `extendedAddress`, `acceptsMode21Batches` and `isBroadcastOnly`.

@@ -60,7 +60,7 @@ const encodeDriverInputs = createSignalEncoder("pedalPct", (pedalPct, state) =>
 export const GEN2_ECUS = [
   {
     header: "7E0",
-    pids: ["01", "03", "05", "07", "0C", "0D", "10", "24", "3C", "44", "46"],
+    pids: ["01", "05", "07", "0C", "0D", "10", "24", "3C", "44", "46"],
     encoders: {
       ...ENGINE_OBD_ENCODERS,
       "13B0": createCodeListEncoder("engine", "stored"),
@@ -84,7 +84,6 @@ export const GEN2_ECUS = [
       1380: createCodeListEncoder("battery", "stored"),
       "21CE": encodeBatteryData,
       "21CF": encodeBatteryTemperatures,
-      "21D0": () => encodeRecord(29, { 0: encodeByte(BLOCK_COUNT) }),
     },
   },
 ];

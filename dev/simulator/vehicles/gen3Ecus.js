@@ -15,9 +15,6 @@ import { STANDARD_PID_ENCODERS } from "./standardPidEncoders";
 
 const DEFAULT_BLOCK_COUNT = 14;
 
-const getBlockCount = (state) =>
-  state.moduleVoltages?.length ?? DEFAULT_BLOCK_COUNT;
-
 // Zero is a valid rpm, so the ECU refuses the record while rpm is unknown.
 const encodeVehicleData = createSignalEncoder("rpm", (rpm, state) => {
   const encodePid = (pid) => STANDARD_PID_ENCODERS[pid](state);
@@ -32,7 +29,7 @@ const encodeVehicleData = createSignalEncoder("rpm", (rpm, state) => {
 });
 
 const encodeBlockVoltages = (state) => {
-  const blockCount = getBlockCount(state);
+  const blockCount = state.moduleVoltages?.length ?? DEFAULT_BLOCK_COUNT;
   return encodeRecord(2 * blockCount + 5, {
     0: encodeList(distributePackVoltage(state, blockCount), (voltageV) =>
       encodeWord((voltageV * 65535) / 79.99),
@@ -47,7 +44,7 @@ const encodeCurrent = createSignalEncoder("battCurrentA", (battCurrentA) =>
 
 export const GEN3_ENGINE_ECU = {
   header: "7E0",
-  pids: ["01", "03", "05", "07", "0C", "0D", "10", "24", "34", "3C", "44"],
+  pids: ["01", "05", "07", "0C", "0D", "10", "24", "34", "3C", "44"],
   encoders: {
     ...ENGINE_OBD_ENCODERS,
     "0A": createCodeListEncoder("engine", "permanent"),
@@ -72,8 +69,6 @@ export const GEN3_ECUS = [
       2181: encodeBlockVoltages,
       2187: createPackTemperatureEncoder(4),
       "218A": (state) => encodeRecord(2, { 0: encodeCurrent(state) }),
-      2192: (state) =>
-        encodeRecord(15, { 6: encodeByte(getBlockCount(state)) }),
       2198: (state) => encodeRecord(8, { 0: encodeCurrent(state) }),
     },
   },

@@ -12,18 +12,8 @@ import {
 export const AIR_GPS_PER_FUEL_LPH = 14.7 * GASOLINE_GPS_PER_LPH;
 
 // What recorded cars report while they burn nothing.
-const ENGINE_OFF_INTAKE = {
-  status: 0,
-  mafGps: 0.18,
-  commanded: 1,
-  measured: 1,
-};
-const FUEL_CUT_INTAKE = {
-  status: 4,
-  mafGps: 3,
-  commanded: 0.82,
-  measured: 1.23,
-};
+const ENGINE_OFF_INTAKE = { mafGps: 0.18, commanded: 1, measured: 1 };
+const FUEL_CUT_INTAKE = { mafGps: 3, commanded: 0.82, measured: 1.23 };
 
 const MIL_BIT = 0x80;
 // Misfire, fuel, components, catalyst, evaporative, O2, O2 heater and EGR monitors.
@@ -32,14 +22,14 @@ const SUPPORTED_MONITORS = "07E5";
 const INVALID_CURRENT_WORD = 0x4000;
 const WORD_RANGE = 0x10000;
 
-/** Returns the fuel system status, air flow and lambdas that yield `fuelRateLph`. */
+/** Returns the air flow and lambdas that yield `fuelRateLph`. */
 const modelIntake = ({ rpm, fuelRateLph, mafGps = null }) => {
   if (rpm === 0) {
     return { ...ENGINE_OFF_INTAKE, mafGps: mafGps ?? ENGINE_OFF_INTAKE.mafGps };
   }
   if (fuelRateLph === 0) return FUEL_CUT_INTAKE;
   const airGps = fuelRateLph * AIR_GPS_PER_FUEL_LPH;
-  return { status: 2, mafGps: airGps, commanded: 1, measured: 1 };
+  return { mafGps: airGps, commanded: 1, measured: 1 };
 };
 
 const createIntakeEncoder = (encodeIntake) =>
@@ -77,7 +67,6 @@ const encodePackData = ({ battVoltageV, battCurrentA }) => {
 export const STANDARD_PID_ENCODERS = {
   ...COACHING_PID_ENCODERS,
   "01": encodeMonitorStatus,
-  "03": createIntakeEncoder(({ status }) => `${encodeByte(status)}00`),
   "07": ({ longFuelTrimPct }) => encodeByte((longFuelTrimPct + 100) * 1.28),
   10: createIntakeEncoder(({ mafGps }) => encodeWord(mafGps * 100)),
   24: encodeOxygenSensor,

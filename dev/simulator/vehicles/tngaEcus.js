@@ -3,8 +3,6 @@ import {
   encodeUnsigned,
   encodeWord,
 } from "../../../src/services/demo/hexEncoding";
-import { createSignalEncoder } from "../../../src/services/demo/mode01Responder";
-import { SENSOR_POINTS_PER_TRAVEL_PCT } from "../../../src/services/vehicle/glideThresholds";
 import { distributePackVoltage } from "./batteryPack";
 import {
   createCodeListEncoder,
@@ -20,7 +18,7 @@ import { STANDARD_PID_ENCODERS } from "./standardPidEncoders";
 
 const ODOMETER_UNIT_KM = "01";
 const SHARED_PIDS = ["05", "0C", "0D"];
-const EMISSION_PIDS = ["01", "03", "07", "10", "34", "3C", "44"];
+const EMISSION_PIDS = ["01", "07", "10", "34", "3C", "44"];
 const ENGINE_PIDS = [...SHARED_PIDS, ...EMISSION_PIDS, "9D", "A6"];
 const HYBRID_PIDS = [...SHARED_PIDS, "46", "49", "5B", "9A"];
 const BATTERY_PIDS = [...SHARED_PIDS, "5B", "9A"];
@@ -39,8 +37,6 @@ const mirrorPids = (pids) =>
     pids.map((pid) => [`221F${pid}`, STANDARD_PID_ENCODERS[pid]]),
   );
 
-const encodeTorque = (torqueNm) => encodeWord((4096 - torqueNm) * 8);
-
 const HYBRID_ECU = {
   header: "7D2",
   udsName: "hybrid",
@@ -48,14 +44,6 @@ const HYBRID_ECU = {
     ...mirrorPids(HYBRID_PIDS),
     220103: ({ odometerKm }) =>
       ODOMETER_UNIT_KM + encodeUnsigned(odometerKm, 3),
-    221060: createSignalEncoder("pedalPct", (pedalPct) =>
-      encodeByte((pedalPct / SENSOR_POINTS_PER_TRAVEL_PCT) * 2),
-    ),
-    221069: createSignalEncoder(
-      "brakeDemandNm",
-      (brakeDemandNm, { regenOperationNm }) =>
-        encodeTorque(brakeDemandNm) + encodeTorque(regenOperationNm),
-    ),
     "22106E": encodeAcPower,
   },
 };

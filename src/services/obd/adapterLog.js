@@ -3,7 +3,7 @@ import { isAtCommand } from "./replyParser";
 import { maskVinLines, VIN_PAYLOAD_PREFIX, VIN_REQUEST } from "./vinMasking";
 
 export const LOG_TITLE = "Feathermile adapter log";
-export const PROBE_HEADING = "[last probe]";
+const PROBE_HEADING = "[last probe]";
 export const RECENT_HEADING = "[recent]";
 export const LINE_SEPARATOR = " | ";
 export const ENTRY_MARKERS = { command: ">", reply: "<", event: "#" };

@@ -49,7 +49,7 @@ const probeStandardPids = async (probe, isListed) => {
   return parameters;
 };
 
-const isWorthProbing = ({ prerequisite, fallbackFor }, probe) =>
+const shouldProbe = ({ prerequisite, fallbackFor }, probe) =>
   (!prerequisite || probe.hasAnswered(prerequisite)) &&
   !fallbackFor?.every(probe.hasAnswered);
 
@@ -60,7 +60,7 @@ const probeEcuParameters = async (probe, { queries, speedParameters }) => {
     ...speedParameters,
   ]) {
     if (
-      isWorthProbing(parameter, probe) &&
+      shouldProbe(parameter, probe) &&
       (await probe.testParameter(parameter))
     ) {
       parameters.push(parameter);
@@ -70,7 +70,7 @@ const probeEcuParameters = async (probe, { queries, speedParameters }) => {
 };
 
 /**
- * A silent PID gives way to another source. So does PID 9A when it answers,
+ * Another source replaces an unanswered PID. It also replaces an answered PID 9A,
  * because the resistance estimate needs every voltage from one source.
  */
 const isSuperseded = (pid, ecuParameters, probe) => {

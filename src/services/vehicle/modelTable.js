@@ -6,7 +6,7 @@ const KG_PER_POUND = 0.45359237;
 // The load that the EPA adds to the curb weight for occupants and cargo.
 const PAYLOAD_LB = 300;
 
-// Where the table has no value, the Prius of the same protocol family stands in.
+// A value missing from the table defaults to that of the Prius of the same protocol family.
 const DEFAULT_CURB_WEIGHT_LB = 3075;
 const DEFAULT_ENGINE_OFF_MPH = { gen2: 42, gen3: 46, tnga: 68, standard: 42 };
 
