@@ -49,7 +49,7 @@ beforeEach(async () => {
   }
   await playDriveRows(app, buildCruiseRows());
   // Lets the status line and the trip economy settle.
-  await advanceTime(app.platform, 60_000);
+  await advanceTime(app.platform, 15_000);
   appTextSpy.mockClear();
   mockRenderedTabNames.clear();
 });
