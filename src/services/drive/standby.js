@@ -9,7 +9,7 @@ const STANDBY_MS_BY_END_REASON = {
   carChanged: CONNECTING_STANDBY_MS,
   noData: CONNECTING_STANDBY_MS,
 };
-// Android often fails the first attempt. After two, the car is not nearby.
+// Android often fails the first attempt. After two in a row, the car is not nearby.
 const MAX_FAILURE_COUNT = 2;
 
 /**
@@ -19,6 +19,7 @@ const MAX_FAILURE_COUNT = 2;
 export const createStandby = (deadlines) => {
   const isActiveStore = createStore(() => false);
   let cancelTimeout = null;
+  let failureCount = 0;
 
   const stop = () => {
     cancelTimeout?.();
@@ -27,6 +28,7 @@ export const createStandby = (deadlines) => {
 
   const start = (durationMs) => {
     cancelTimeout?.();
+    failureCount = 0;
     cancelTimeout = deadlines.schedule(stop, durationMs);
     isActiveStore.setState(true);
   };
@@ -36,12 +38,14 @@ export const createStandby = (deadlines) => {
     subscribe: isActiveStore.subscribe,
     stop,
     handleConnecting: () => start(CONNECTING_STANDBY_MS),
-    handleAttemptEnded: ({ outcome, failureCount, wasConnected }) => {
-      const isTripUnlikely =
-        outcome === "ignitionOff"
-          ? wasConnected
-          : failureCount >= MAX_FAILURE_COUNT;
-      if (isTripUnlikely) stop();
+    handleAttemptEnded: ({ outcome, wasConnected }) => {
+      if (outcome === "ignitionOff") {
+        failureCount = 0;
+        if (wasConnected) stop();
+        return;
+      }
+      failureCount = wasConnected ? 1 : failureCount + 1;
+      if (failureCount >= MAX_FAILURE_COUNT) stop();
     },
     handleTripEnded: (reason) => {
       if (reason in STANDBY_MS_BY_END_REASON)

@@ -82,6 +82,21 @@ describe("without a trip", () => {
     });
   });
 
+  test("starts one in the background after one failed attempt among the ignition checks", async () => {
+    const harness = await createRecordingHarness();
+    await relaunchParked(harness);
+    enterBackground(harness);
+    await harness.holdState(STOPPED, 30);
+    harness.simulator.setInRange(false);
+    await harness.holdState(STOPPED, 14);
+
+    harness.simulator.setInRange(true);
+    harness.simulator.setIgnition(true);
+    await harness.holdState(CRUISING, 12);
+
+    expect(harness.getState().isRecording).toBe(true);
+  });
+
   test("sends nothing to a parked car after a trip ends in the background", async () => {
     const harness = await createRecordingHarness();
     harness.platform.appState.setActive(false);

@@ -45,7 +45,7 @@ export const createConnectionLoop = ({
       );
       recorder.detachCar();
     }
-    onAttemptEnded?.({ outcome, failureCount, wasConnected });
+    onAttemptEnded?.({ outcome, wasConnected });
   };
 
   const waitBeforeRetry = (delayMs) =>
