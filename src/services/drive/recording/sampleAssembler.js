@@ -1,3 +1,4 @@
+import { MAX_SAMPLE_INTERVAL_MS } from "../../trips/tripTotals";
 import {
   convertTravelToSensorPoints,
   createPedalCalibration,
@@ -6,9 +7,10 @@ import {
 // How long a value holds without a new reading: a few of its poll intervals.
 const EXPIRY_MS_BY_SIGNAL = {
   speedKmh: 3000,
-  rpm: 3000,
-  fuelRateLph: 3000,
-  pedalPct: 3000,
+  // A slow adapter without batching reads these only every 4 s.
+  rpm: MAX_SAMPLE_INTERVAL_MS,
+  fuelRateLph: MAX_SAMPLE_INTERVAL_MS,
+  pedalPct: MAX_SAMPLE_INTERVAL_MS,
   brakeDemandNm: 1500,
   regenOperationNm: 1500,
   battCurrentA: 5000,
