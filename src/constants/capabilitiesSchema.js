@@ -13,4 +13,6 @@ export const capabilitiesSchema = z.object({
   // True when the family's batch parameters are answered in one reply.
   canBatchEcuParameters: z.boolean().default(false),
   adapterLimits: z.array(z.enum(["noMultiPid", "noLongReplies"])).default([]),
+  // True once a second probe, on a later trip, has checked the first.
+  isConfirmed: z.boolean().default(false),
 });

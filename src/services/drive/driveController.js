@@ -25,7 +25,7 @@ export const createDriveController = ({
 }) => {
   const { adapterLink, appState, clock } = platform;
   const deadlines = createDeadlineScheduler(clock);
-  const liveStore = createLiveStore();
+  const liveStore = createLiveStore(adapterLog.recordUnexpectedError);
   const standby = createStandby(deadlines);
   const readingListeners = new Set();
 
@@ -51,6 +51,7 @@ export const createDriveController = ({
     platform,
     deadlines,
     liveStore,
+    adapterLog,
     onDataChanged,
     onFailureChange: handlePlatformEvent,
     onCarDeleted: handleCarDeleted,
@@ -63,7 +64,7 @@ export const createDriveController = ({
     adapterLink,
     adapterLog,
     identifyCar: (session) =>
-      identifySavedCar({ database, preferences }, session),
+      identifySavedCar({ database, platform, preferences }, session),
     location,
     tripStorage,
     onReading: (reading) =>

@@ -33,8 +33,22 @@ const INITIAL_STATE = {
   lastSavedTripId: null,
 };
 
-/** Returns the zustand store from which the Drive screen renders. */
-export const createLiveStore = () => createStore(() => INITIAL_STATE);
+/**
+ * Returns the zustand store from which the Drive screen renders. Listeners run
+ * inside the poll loop, so their errors go to `onListenerError` and cannot end it.
+ */
+export const createLiveStore = (onListenerError) => {
+  const store = createStore(() => INITIAL_STATE);
+  const subscribe = (listener) =>
+    store.subscribe((state, previousState) => {
+      try {
+        listener(state, previousState);
+      } catch (error) {
+        onListenerError(error);
+      }
+    });
+  return { ...store, subscribe };
+};
 
 /** Applies `changes`, and notifies subscribers only if a field has a new value. */
 export const updateLiveState = (liveStore, changes) => {

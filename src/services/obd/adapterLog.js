@@ -40,6 +40,9 @@ export const createAdapterLog = (clock) => {
 
   const recordEvent = (text) => appendEntry(ENTRY_MARKERS.event, text);
 
+  const recordUnexpectedError = (error) =>
+    recordEvent(`unexpected error: ${error.message}`);
+
   const recordConnection = () => {
     connection = { startMs: clock.getMonotonicMs() };
     recordEvent("connecting");
@@ -85,6 +88,7 @@ export const createAdapterLog = (clock) => {
     recordCommand,
     recordReply,
     recordEvent,
+    recordUnexpectedError,
     retainProbeEntries,
     exportText,
     isEmpty: () => recentEntries.length === 0,

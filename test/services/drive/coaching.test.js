@@ -1,7 +1,11 @@
 import { createDrive } from "../../../dev/simulator/drives";
+import { GENERATED_VEHICLES } from "../../../dev/simulator/generatedVehicles";
+import { createEcuNetwork } from "../../../dev/simulator/vehicles/ecuNetwork";
+import { GEN2_ECUS } from "../../../dev/simulator/vehicles/gen2Ecus";
 import { createFakePlatform } from "../../../dev/fakes/fakePlatform";
 import { createDemoController } from "../../../src/services/drive/demoController";
 import { openPreferences } from "../../../src/services/preferences/preferences";
+import { convertLitersToGallons } from "../../../src/utils/units";
 import { createRecordingHarness, CRUISING } from "../../helpers/driveHarness";
 
 /** Returns an array that receives each new value of the live `field`. */
@@ -57,6 +61,52 @@ test("shows the glide cue for a light pedal at 60 km/h with a warm engine", asyn
   await harness.holdState({ ...CRUISING, pedalPct: 5 }, 5);
 
   expect(harness.getState().cue).toBe("glide");
+});
+
+test("shows the glide cue at 10 sensor points on a gen2 car without PID 49", async () => {
+  const ecus = GEN2_ECUS.map((ecu) => ({
+    ...ecu,
+    pids: ecu.pids.filter((pid) => pid !== "49"),
+  }));
+  const harness = await createRecordingHarness({
+    vehicle: {
+      ...GENERATED_VEHICLES.gen2,
+      answerRequest: createEcuNetwork(ecus),
+    },
+  });
+
+  await harness.holdState({ ...CRUISING, pedalPct: 10 }, 5);
+
+  expect(harness.getState()).toMatchObject({
+    cue: "glide",
+    pedalPct: expect.closeTo(10, 0),
+  });
+});
+
+test("counts all fuel through a clone that reads three single PIDs a second", async () => {
+  const harness = await createRecordingHarness({
+    commandsPerSecond: 3,
+    adapterLimits: { supportsMultiPid: false },
+  });
+  await harness.holdState(CRUISING, 10);
+  const startFuelGal = harness.getState().tripFuelGal;
+
+  await harness.holdState(CRUISING, 120);
+
+  const fuelGal = harness.getState().tripFuelGal - startFuelGal;
+  expect(fuelGal / convertLitersToGallons(0.12)).toBeCloseTo(1, 1);
+});
+
+test("keeps recording when speaking a cue throws", async () => {
+  const harness = await createRecordingHarness();
+  jest.spyOn(harness.platform.speech, "speak").mockImplementation(() => {
+    throw new Error("No speech engine");
+  });
+
+  await harness.holdState({ ...CRUISING, pedalPct: 5 }, 20);
+
+  expect(harness.getState()).toMatchObject({ cue: "glide", impairment: null });
+  expect(harness.adapterLog.exportText()).toContain("No speech engine");
 });
 
 describe("demo", () => {

@@ -72,7 +72,7 @@ export const createConnectionRunner = ({
         : outcome;
     } catch (error) {
       if (error instanceof AdapterError) return error.code;
-      adapterLog.recordEvent(`unexpected error: ${error.message}`);
+      adapterLog.recordUnexpectedError(error);
       return "connectionFailed";
     }
   };

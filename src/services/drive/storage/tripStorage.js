@@ -10,11 +10,16 @@ export const createTripStorage = ({
   platform,
   deadlines,
   liveStore,
+  adapterLog,
   onDataChanged,
   onFailureChange,
   onCarDeleted,
 }) => {
-  const retrier = createWriteRetrier({ deadlines, onFailureChange });
+  const retrier = createWriteRetrier({
+    deadlines,
+    adapterLog,
+    onFailureChange,
+  });
 
   const onTripSaved = async (tripId) => {
     await onDataChanged();

@@ -6,7 +6,11 @@ const RETRY_DELAY_MS = 10_000;
  * Runs idempotent async writes one at a time and repeats each until it
  * succeeds. A write that keeps failing does not block the others.
  */
-export const createWriteRetrier = ({ deadlines, onFailureChange }) => {
+export const createWriteRetrier = ({
+  deadlines,
+  adapterLog,
+  onFailureChange,
+}) => {
   const enqueue = createSerialQueue();
   const cancelRetryByWrite = new Map();
 
@@ -20,7 +24,8 @@ export const createWriteRetrier = ({ deadlines, onFailureChange }) => {
       try {
         await write();
         cancelRetryByWrite.delete(write);
-      } catch {
+      } catch (error) {
+        adapterLog.recordEvent(`database write failed: ${error.message}`);
         const cancelRetry = deadlines.schedule(
           () => submit(write),
           RETRY_DELAY_MS,

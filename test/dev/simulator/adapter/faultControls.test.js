@@ -57,7 +57,7 @@ describe("reply faults", () => {
   });
 });
 
-test("a reset announces itself and restores the factory settings", async () => {
+test("a reset prints LV RESET and restores the factory settings", async () => {
   const { simulator, clock, chunks, sendCommands } =
     await openSimulatorTerminal();
 
