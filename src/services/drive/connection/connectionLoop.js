@@ -59,6 +59,7 @@ export const createConnectionLoop = ({
 
   const runAttempts = async (link, deviceId) => {
     await pendingDisconnect;
+    let previousOutcome = null;
     while (!link.isCancelled()) {
       const startMs = clock.getMonotonicMs();
       const outcome = await runConnection({
@@ -70,10 +71,12 @@ export const createConnectionLoop = ({
       handleOutcome(outcome);
       const delayMs = getRetryDelayMs({
         outcome,
+        previousOutcome,
         failureCount,
         attemptDurationMs: clock.getMonotonicMs() - startMs,
         isRecording: recorder.isRecording(),
       });
+      previousOutcome = outcome;
       if (delayMs > 0 && !link.isCancelled()) await waitBeforeRetry(delayMs);
     }
   };

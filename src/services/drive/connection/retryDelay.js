@@ -10,12 +10,13 @@ const SLOW_DELAY_MS = 30_000;
 // An adapter that disturbs the bus stays silent this long, or until the car stops.
 const BUS_ERROR_DELAY_MS = 5 * 60_000;
 
-const OUTCOMES_NEEDING_USER_ACTION = [
-  "bondingRequired",
-  "unknownCar",
-  "unsupportedDevice",
-  "unsupportedVehicle",
-];
+const ADAPTER_SETUP_OUTCOMES = ["bondingRequired", "unsupportedDevice"];
+// A saved car whose ECUs are still starting can cause these once.
+const IDENTIFICATION_OUTCOMES = ["unknownCar", "unsupportedVehicle"];
+
+const needsUserAction = (outcome, previousOutcome) =>
+  ADAPTER_SETUP_OUTCOMES.includes(outcome) ||
+  (IDENTIFICATION_OUTCOMES.includes(outcome) && outcome === previousOutcome);
 
 /**
  * Returns how long to wait after the `failureCount`th consecutive connection
@@ -23,6 +24,7 @@ const OUTCOMES_NEEDING_USER_ACTION = [
  */
 export const getRetryDelayMs = ({
   outcome,
+  previousOutcome,
   failureCount,
   attemptDurationMs,
   isRecording,
@@ -35,7 +37,7 @@ export const getRetryDelayMs = ({
   }
   if (
     failureCount > MAX_QUICK_RETRY_COUNT ||
-    OUTCOMES_NEEDING_USER_ACTION.includes(outcome)
+    needsUserAction(outcome, previousOutcome)
   ) {
     return SLOW_DELAY_MS;
   }

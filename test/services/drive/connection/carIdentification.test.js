@@ -51,3 +51,15 @@ test("probes a car only twice in three trips", async () => {
 
   expect(countProbes(harness)).toBe(2);
 });
+
+test("records within 10 s of the VIN of a car that first gave none", async () => {
+  const harness = await createRecordingHarness();
+  await harness.parkCar();
+  harness.moveAdapter({ ...gen3, vin: null });
+  await harness.waitUntil((state) => state.connectionProblem === "unknownCar");
+
+  harness.simulator.setVehicle(gen3);
+  await harness.clock.advance(10_000);
+
+  expect(harness.getState().isRecording).toBe(true);
+});
