@@ -8,6 +8,8 @@ import { formatNumber, UNKNOWN_VALUE_TEXT } from "./numberFormat";
  */
 export const createFormatter = ({ unitSystem, currencySymbol }) => {
   const units = DISPLAY_UNITS[unitSystem];
+  // A symbol that ends in a letter takes a no-break space: "CHF 0.80".
+  const currencyPrefix = currencySymbol.replace(/\p{L}$/u, "$&\u00A0");
 
   const convertToDisplay = (quantity, storedValue) =>
     storedValue === null ? null : units[quantity].convertToDisplay(storedValue);
@@ -38,7 +40,7 @@ export const createFormatter = ({ unitSystem, currencySymbol }) => {
     if (text === UNKNOWN_VALUE_TEXT) return text;
     if (!isCurrency) return `${text} ${label}`;
     const sign = text.startsWith("-") ? "-" : "";
-    return `${sign}${currencySymbol}${text.slice(sign.length)}${label}`;
+    return `${sign}${currencyPrefix}${text.slice(sign.length)}${label}`;
   };
 
   /** Returns the initial text of a form field: no grouping, and empty for null. */

@@ -32,6 +32,20 @@ describe("formatQuantity", () => {
     );
   });
 
+  test.each(["CHF", "zł"])(
+    "separates the symbol %s from the amount",
+    (currencySymbol) => {
+      const formatter = createFormatter({
+        unitSystem: "metric",
+        currencySymbol,
+      });
+
+      expect(formatter.formatQuantity("moneyMinor", 80)).toBe(
+        `${currencySymbol}\u00A00.80`,
+      );
+    },
+  );
+
   test("omits the sign of a value that rounds to zero", () => {
     expect(buildFormatter("us").formatQuantity("volumeGal", -0.001)).toBe(
       "0.00 gal",
