@@ -23,6 +23,12 @@ test("the tiles show economy, battery and engine temperature", async () => {
   expect(screen.getByLabelText("Engine °F: 185")).toBeVisible();
 });
 
+test("instant economy reads 99+ in fuel cut", async () => {
+  await playDriveRows(app, buildCruiseRows({ speedKmh: 100, fuelRateLph: 0 }));
+
+  expect(screen.getByLabelText("MPG now: 99+")).toBeVisible();
+});
+
 test("the tiles follow the unit system", async () => {
   await act(() => app.services.preferences.update({ unitSystem: "metric" }));
 
