@@ -8,8 +8,17 @@ import {
   listWearParts,
   updateWearPart,
 } from "../../database/wearPartRepository";
+import { convertKmToMiles } from "../../utils/units";
 import { listDefaultParts } from "./defaultParts";
 import { getActiveOverrides } from "./dueOverrides";
+
+// Metric service schedules give 5,000 mi as 8,000 km.
+const SCHEDULE_KM_PER_MILE = 1.6;
+
+const getDefaultIntervalMi = ({ intervalMi }, { unitSystem }) =>
+  unitSystem === "metric" && intervalMi !== null
+    ? convertKmToMiles(intervalMi * SCHEDULE_KM_PER_MILE)
+    : intervalMi;
 
 export const listMissingDefaultParts = (car, parts) =>
   listDefaultParts(car).filter(
@@ -18,7 +27,7 @@ export const listMissingDefaultParts = (car, parts) =>
   );
 
 /** Adds the default parts that `car` does not have. */
-export const addDefaultParts = ({ database, platform }, car) =>
+export const addDefaultParts = ({ database, platform, preferences }, car) =>
   database.transact(async (transaction) => {
     const parts = await listWearParts(transaction, car.id);
     for (const defaultPart of listMissingDefaultParts(car, parts)) {
@@ -26,6 +35,7 @@ export const addDefaultParts = ({ database, platform }, car) =>
         id: platform.createId(),
         carId: car.id,
         ...defaultPart,
+        intervalMi: getDefaultIntervalMi(defaultPart, preferences.get()),
       });
     }
   });

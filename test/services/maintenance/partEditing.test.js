@@ -34,3 +34,14 @@ test("addDefaultParts leaves an edited default part as it is", async () => {
     parts.filter(({ templateKey }) => templateKey === "oil"),
   ).toMatchObject([{ intervalMi: 7_500 }]);
 });
+
+test("addDefaultParts sets the oil change to 16,000 km in metric units", async () => {
+  const services = await createServicesWithCar();
+  await services.preferences.update({ unitSystem: "metric" });
+
+  await addDefaultParts(services, buildCar());
+
+  const parts = await listWearParts(services.database, CAR_ID);
+  const oilChange = parts.find(({ templateKey }) => templateKey === "oil");
+  expect(oilChange.intervalMi * 1.609344).toBeCloseTo(16_000);
+});
