@@ -130,9 +130,9 @@ const addScans = async ({ database, platform }, { car, firstTrip }) => {
 };
 
 /** Adds the battery, condition, diagnostic and maintenance records of `car` over its stored `trips`, oldest first. */
-export const addSampleCarRecords = ({ database, platform }, { car, trips }) =>
-  database.transact(async (transaction) => {
-    const services = { database: transaction, platform };
+export const addSampleCarRecords = (storage, { car, trips }) =>
+  storage.database.transact(async (transaction) => {
+    const services = { ...storage, database: transaction };
     await addTripHealth(services, { car, trips });
     await addMaintenance(services, { car, firstTrip: trips[0] });
     await addScans(services, { car, firstTrip: trips[0] });
