@@ -28,7 +28,7 @@ export const setDevPanelChoices = async (page, choices) => {
 };
 
 /** Goes from Onboarding to the form of the simulated car. */
-export const identifySimulatedCar = async (page) => {
+const identifySimulatedCar = async (page) => {
   await clickButton(page, "Allow Bluetooth");
   await clickButton(page, "Allow Location");
   await clickButton(page, "I have an adapter");
