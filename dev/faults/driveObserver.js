@@ -1,9 +1,10 @@
 /**
  * Records what the app received and showed in a fault drive, independently of
  * its recorder. Each element of `trips` is one period of `isRecording`:
- * `{ startAt, startAppMs, readings, warningCount, hasEndedNormally, wasKilled,
- * hadWriteFailed }`. Its readings are those with a speed. A reading gains the
- * simulator's time `atMs`, its `vehicleIndex`, and the `linkLossCount` so far.
+ * `{ startAt, startAppMs, endMs, readings, warningCount, hasEndedNormally,
+ * wasKilled, hadWriteFailed, hasClosingFailed }`. Its readings are those with a
+ * speed. A reading gains the simulator's time `atMs`, its `vehicleIndex`, and
+ * the `linkLossCount` so far.
  */
 export const createDriveObserver = (clock) => {
   const trips = [];
@@ -60,7 +61,14 @@ export const createDriveObserver = (clock) => {
     const hasEndedNormally =
       isIgnitionOff &&
       linkLossCount === openTrip.readings.at(-1).linkLossCount + 1;
-    trips.push({ ...openTrip, hasEndedNormally, wasKilled, hadWriteFailed });
+    const endMs = clock.getMonotonicMs();
+    trips.push({
+      ...openTrip,
+      endMs,
+      hasEndedNormally,
+      wasKilled,
+      hadWriteFailed,
+    });
     openTrip = null;
   };
 
@@ -97,6 +105,13 @@ export const createDriveObserver = (clock) => {
     recordEvent,
     setCondition,
     getLastEventMs: () => lastEventMs,
+    recordWriteResult: (hasFailed) => {
+      setCondition("writeFailed", hasFailed);
+      const lastTrip = trips.at(-1);
+      if (hasFailed && lastTrip?.endMs === clock.getMonotonicMs()) {
+        lastTrip.hasClosingFailed = true;
+      }
+    },
     recordKill: () => {
       closeTrip({ wasKilled: true });
       setCondition("writeFailed", false);

@@ -55,8 +55,7 @@ export const createFaultEnvironment = async (scenario) => {
 
   const shouldFailWrite = (sql) => {
     const hasFailed = random.getFraction() < writeFailureRate;
-    if (hasFailed || sql === "COMMIT")
-      observer.setCondition("writeFailed", hasFailed);
+    if (hasFailed || sql === "COMMIT") observer.recordWriteResult(hasFailed);
     return hasFailed;
   };
 

@@ -120,8 +120,12 @@ const checkHardBrakes = ({ observedTrip, samples }, getTrueState) => {
 };
 
 /** Returns the readings that must have been saved: all but the last 5 s before a kill. */
-const listSavedReadings = ({ readings, wasKilled, hadWriteFailed }) => {
-  if (!wasKilled) return readings;
+const listSavedReadings = ({ observedTrip, savedTrip }) => {
+  const { readings, wasKilled, hadWriteFailed, hasClosingFailed } =
+    observedTrip;
+  const wasKilledBeforeRetry =
+    hasClosingFailed && savedTrip?.state === "interrupted";
+  if (!wasKilled && !wasKilledBeforeRetry) return readings;
   if (hadWriteFailed) return [];
   return readings.filter(
     ({ atMs }) => atMs < readings.at(-1).atMs - MAX_KILL_LOSS_MS,
@@ -134,7 +138,7 @@ const listSavedReadings = ({ readings, wasKilled, hadWriteFailed }) => {
  */
 export const checkTrip = (record, getTrueState) => {
   const { observedTrip, savedTrip } = record;
-  const savedReadings = listSavedReadings(observedTrip);
+  const savedReadings = listSavedReadings(record);
   const truths = {
     allTruth: measureTruth(observedTrip.readings, getTrueState),
     savedTruth: measureTruth(savedReadings, getTrueState),
