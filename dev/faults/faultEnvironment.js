@@ -11,6 +11,8 @@ import { createDriveObserver } from "./driveObserver";
 const REPLY_DELAY_RATE = 0.1;
 // Just within the app's timeout. The simulator's "late" replies exceed it.
 const MAX_REPLY_DELAY_MS = 1900;
+// A failed write to another table, such as reminders, does not impair recording.
+const TRIP_TABLE = /^\s*[A-Z ]+ (trips|samples|tripCheckpoints)\b/;
 
 // Constant values by which a stored sample tells the two vehicles apart.
 export const VEHICLE_FINGERPRINTS = [
@@ -53,9 +55,10 @@ export const createFaultEnvironment = async (scenario) => {
     return adapterLink;
   };
 
-  const shouldFailWrite = (sql) => {
+  const shouldFailWrite = (sql, firstWriteSql) => {
     const hasFailed = random.getFraction() < writeFailureRate;
-    if (hasFailed || sql === "COMMIT") observer.recordWriteResult(hasFailed);
+    if (TRIP_TABLE.test(firstWriteSql) && (hasFailed || sql === "COMMIT"))
+      observer.recordWriteResult(hasFailed);
     return hasFailed;
   };
 

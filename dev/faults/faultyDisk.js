@@ -5,10 +5,12 @@ const HANDLE_METHODS = [
   "getAllAsync",
 ];
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE)/i;
+const TRANSACTION_STATEMENTS = ["BEGIN", "COMMIT", "ROLLBACK"];
 
 /**
  * Returns an `openDatabase` for one app process. A write, or its COMMIT, fails
- * whenever `shouldFailWrite(sql)`. No call completes unless `isAlive()`.
+ * whenever `shouldFailWrite(sql, firstWriteSql)`, where `firstWriteSql` is the
+ * first write of its transaction. No call completes unless `isAlive()`.
  */
 export const createFaultyOpener =
   (openDatabase, { shouldFailWrite, isAlive }) =>
@@ -16,14 +18,18 @@ export const createFaultyOpener =
     const handle = await openDatabase(name);
     // Discards a transaction that a killed process left open, as SQLite does.
     await handle.execAsync("ROLLBACK").catch(() => {});
-    let hasUncommittedWrite = false;
+    let firstWriteSql = null;
+    let isInTransaction = false;
 
     const wrapMethod = (method) => async (sql, params) => {
       if (!isAlive()) return new Promise(() => {});
+      if (!isInTransaction) firstWriteSql = null;
+      if (TRANSACTION_STATEMENTS.includes(sql))
+        isInTransaction = sql === "BEGIN";
       const isWrite =
-        sql === "COMMIT" ? hasUncommittedWrite : WRITE_STATEMENT.test(sql);
-      hasUncommittedWrite = sql !== "BEGIN" && (hasUncommittedWrite || isWrite);
-      if (isWrite && shouldFailWrite(sql)) {
+        sql === "COMMIT" ? firstWriteSql !== null : WRITE_STATEMENT.test(sql);
+      if (isWrite) firstWriteSql ??= sql;
+      if (isWrite && shouldFailWrite(sql, firstWriteSql)) {
         throw new Error("database or disk is full");
       }
       return handle[method](sql, params);
