@@ -11,7 +11,7 @@ import {
   setPadWear,
 } from "../../src/services/maintenance/partEditing";
 import { saveServiceRecord } from "../../src/services/maintenance/serviceEditing";
-import { decodeMonitorStatus } from "../../src/services/obd/readinessDecoder";
+import { decodeMonitorStatus } from "../../src/services/obd/signals/readinessDecoder";
 import {
   addCalendarDays,
   getInstantAtHour,

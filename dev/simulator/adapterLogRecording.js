@@ -1,13 +1,13 @@
+import { BROADCAST_HEADER } from "../../src/services/obd/ecuAddresses";
+import { decodePidBitmap } from "../../src/services/obd/probe/supportedPids";
+import { isAtCommand, parseReply } from "../../src/services/obd/replyParser";
+import { isRefusal } from "../../src/services/obd/replyStatus";
 import {
   ENTRY_MARKERS,
   LINE_SEPARATOR,
   LOG_TITLE,
   RECENT_HEADING,
-} from "../../src/services/obd/adapterLog";
-import { BROADCAST_HEADER } from "../../src/services/obd/ecuAddresses";
-import { isAtCommand, parseReply } from "../../src/services/obd/replyParser";
-import { isRefusal } from "../../src/services/obd/replyStatus";
-import { decodePidBitmap } from "../../src/services/obd/supportedPids";
+} from "../../src/services/obd/session/adapterLog";
 import { splitBatchExchange } from "./batchSplitting";
 
 const ENTRY_LINE = /^\d+\.\d+ (\S) (.*)$/gm;

@@ -1,7 +1,7 @@
 import { encodeFrames } from "../../src/services/demo/isoTpEncoder";
 import { formatHexByte, splitHexPairs } from "../../src/services/obd/hexBytes";
-import { extractBatchSections } from "../../src/services/obd/parameterDecoder";
 import { GEN3_FAMILY } from "../../src/services/obd/signals/gen3Signals";
+import { extractBatchSections } from "../../src/services/obd/signals/parameterDecoder";
 import { STANDARD_PIDS } from "../../src/services/obd/signals/standardSignals";
 
 const BATCH_PARAMETERS = [

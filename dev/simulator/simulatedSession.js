@@ -1,7 +1,7 @@
-import { createAdapterLog } from "../../src/services/obd/adapterLog";
-import { openObdSession } from "../../src/services/obd/obdSession";
-import { createPollScheduler } from "../../src/services/obd/pollScheduler";
-import { probeVehicle } from "../../src/services/obd/vehicleProbe";
+import { createPollScheduler } from "../../src/services/obd/polling/pollScheduler";
+import { probeVehicle } from "../../src/services/obd/probe/vehicleProbe";
+import { createAdapterLog } from "../../src/services/obd/session/adapterLog";
+import { openObdSession } from "../../src/services/obd/session/obdSession";
 import { createDeadlineScheduler } from "../../src/utils/deadlineScheduler";
 import { createVirtualClock } from "../fakes/virtualClock";
 import { createAdapterSimulator } from "./adapterSimulator";

@@ -5,7 +5,7 @@ import { rollBackPreferences } from "./backup/dataReplacement";
 import { createDriveController } from "./drive/driveController";
 import { createFeedbackQueue } from "./feedback/feedbackQueue";
 import { reconcileServiceReminders } from "./maintenance/serviceReminders";
-import { createAdapterLog } from "./obd/adapterLog";
+import { createAdapterLog } from "./obd/session/adapterLog";
 import { openPreferences } from "./preferences/preferences";
 import { reconcileWeeklyReviews } from "./review/weeklyReviews";
 import { createPairing } from "./vehicle/pairing";

@@ -1,10 +1,10 @@
-import { decodeParameters } from "../../src/services/obd/parameterDecoder";
 import { splitHexPairs } from "../../src/services/obd/hexBytes";
-import { decodeMonitorStatus } from "../../src/services/obd/readinessDecoder";
+import { extractVin } from "../../src/services/obd/readers/vinReader";
 import { parseReply } from "../../src/services/obd/replyParser";
-import { decodeTroubleCodes } from "../../src/services/obd/troubleCodeDecoder";
-import { extractVin } from "../../src/services/obd/vinReader";
-import { createAdapterChannel } from "../../src/services/obd/adapterChannel";
+import { createAdapterChannel } from "../../src/services/obd/session/adapterChannel";
+import { decodeParameters } from "../../src/services/obd/signals/parameterDecoder";
+import { decodeMonitorStatus } from "../../src/services/obd/signals/readinessDecoder";
+import { decodeTroubleCodes } from "../../src/services/obd/signals/troubleCodeDecoder";
 import { findParameter } from "../services/obd/allParameters";
 import { readRecordedJson } from "./recordedData";
 

@@ -1,8 +1,8 @@
-import { decodeParameters } from "../../src/services/obd/parameterDecoder";
-import { decodeMonitorStatus } from "../../src/services/obd/readinessDecoder";
+import { decodePidBitmap } from "../../src/services/obd/probe/supportedPids";
 import { parseReply } from "../../src/services/obd/replyParser";
-import { decodePidBitmap } from "../../src/services/obd/supportedPids";
-import { decodeTroubleCodes } from "../../src/services/obd/troubleCodeDecoder";
+import { decodeParameters } from "../../src/services/obd/signals/parameterDecoder";
+import { decodeMonitorStatus } from "../../src/services/obd/signals/readinessDecoder";
+import { decodeTroubleCodes } from "../../src/services/obd/signals/troubleCodeDecoder";
 import { findParameter } from "../services/obd/allParameters";
 import { openScriptedSession } from "../services/obd/scriptedAdapter";
 import { readRecordedJsonLines } from "./recordedData";

@@ -4,7 +4,7 @@ import {
 } from "../../database/diagnosticSnapshotRepository";
 import { MS_PER_HOUR } from "../../utils/units";
 import { UserError } from "../../utils/userError";
-import { readDiagnostics } from "../obd/diagnosticsReader";
+import { readDiagnostics } from "../obd/readers/diagnosticsReader";
 import { getAccessBlocker, readFromCar } from "./carAccess";
 
 // EPA guidance for model years from 2001. Some states are stricter.

@@ -2,7 +2,7 @@ import { saveBatteryReading } from "../../database/batteryReadingRepository";
 import { createFormatter } from "../../utils/formatter";
 import { MS_PER_SECOND } from "../../utils/units";
 import { UserError } from "../../utils/userError";
-import { readBatteryBlocks } from "../obd/batteryReader";
+import { readBatteryBlocks } from "../obd/readers/batteryReader";
 import { canReportSignal, getAccessBlocker, readFromCar } from "./carAccess";
 import { analyzeModuleReadings, WEAK_THRESHOLDS_V } from "./moduleCheck";
 

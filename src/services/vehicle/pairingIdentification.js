@@ -1,7 +1,7 @@
 import { findCarByVin } from "../../database/carRepository";
-import { isIgnitionOn } from "../obd/ignition";
-import { probeVehicle } from "../obd/vehicleProbe";
-import { readVin } from "../obd/vinReader";
+import { probeVehicle } from "../obd/probe/vehicleProbe";
+import { isIgnitionOn } from "../obd/readers/ignition";
+import { readVin } from "../obd/readers/vinReader";
 import { decodeVin } from "./vinDecoder";
 
 const MAX_VIN_READ_COUNT = 4;

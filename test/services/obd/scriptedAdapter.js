@@ -1,6 +1,6 @@
 import { createVirtualClock } from "../../../dev/fakes/virtualClock";
-import { createAdapterLog } from "../../../src/services/obd/adapterLog";
-import { openObdSession } from "../../../src/services/obd/obdSession";
+import { createAdapterLog } from "../../../src/services/obd/session/adapterLog";
+import { openObdSession } from "../../../src/services/obd/session/obdSession";
 import { createDeadlineScheduler } from "../../../src/utils/deadlineScheduler";
 
 const LATENCY_MS = 50;

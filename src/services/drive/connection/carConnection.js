@@ -1,7 +1,7 @@
 import { AdapterError } from "../../../utils/adapterError";
-import { isIgnitionOn } from "../../obd/ignition";
-import { openObdSession } from "../../obd/obdSession";
-import { createPollScheduler } from "../../obd/pollScheduler";
+import { createPollScheduler } from "../../obd/polling/pollScheduler";
+import { isIgnitionOn } from "../../obd/readers/ignition";
+import { openObdSession } from "../../obd/session/obdSession";
 import { createPollMonitor, IGNITION_OFF_TIMEOUT_MS } from "./pollMonitor";
 
 /**

@@ -4,8 +4,8 @@ import {
   updateCar,
 } from "../../../database/carRepository";
 import { MS_PER_MINUTE } from "../../../utils/units";
-import { probeVehicle } from "../../obd/vehicleProbe";
-import { readVin } from "../../obd/vinReader";
+import { probeVehicle } from "../../obd/probe/vehicleProbe";
+import { readVin } from "../../obd/readers/vinReader";
 import { getVinRefusalReason } from "../../vehicle/pairingIdentification";
 
 const OUTCOMES_BY_PROBE_STATUS = {

@@ -1,8 +1,8 @@
 import { HYBRID_HEADER } from "../ecuAddresses";
-import { KWP_CODE_REQUEST } from "../troubleCodeDecoder";
 import { GEN2_FAMILY } from "./gen2Signals";
 import { GEN3_FAMILY } from "./gen3Signals";
 import { TNGA_FAMILY } from "./tngaSignals";
+import { KWP_CODE_REQUEST } from "./troubleCodeDecoder";
 
 const STANDARD_FAMILY = {
   blockParameters: [],

@@ -1,7 +1,6 @@
 import { sum } from "simple-statistics";
 import { BATTERY_HEADER, ENGINE_HEADER, HYBRID_HEADER } from "../ecuAddresses";
 import { readWord, readWords } from "../hexBytes";
-import { KWP_CODE_REQUEST } from "../troubleCodeDecoder";
 import {
   BATTERY_INTERVAL_MS,
   defineQuery,
@@ -15,6 +14,7 @@ import {
 } from "./sharedFormulas";
 import { applySignalRange } from "./signalRanges";
 import { STANDARD_PIDS } from "./standardSignals";
+import { KWP_CODE_REQUEST } from "./troubleCodeDecoder";
 
 const decodeBlockVoltages = (bytes) =>
   readWords(bytes.slice(3)).map(decodeSignedHundredths);

@@ -1,6 +1,5 @@
 import { ENGINE_HEADER, HYBRID_HEADER } from "../ecuAddresses";
 import { readWord, readWords } from "../hexBytes";
-import { KWP_CODE_REQUEST } from "../troubleCodeDecoder";
 import { CHASSIS_QUERIES } from "./chassisSignals";
 import { defineQuery, RARE_INTERVAL_MS, SLOW_INTERVAL_MS } from "./queries";
 import {
@@ -10,6 +9,7 @@ import {
   decodeTemperatureC,
 } from "./sharedFormulas";
 import { STANDARD_PIDS } from "./standardSignals";
+import { KWP_CODE_REQUEST } from "./troubleCodeDecoder";
 
 // Below BATTERY_INTERVAL_MS, because on a slow adapter the many other queries
 // of this family displace some readings, which would leave less than 1 Hz.

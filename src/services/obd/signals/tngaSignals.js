@@ -5,7 +5,6 @@ import {
   TNGA_HYBRID_HEADER,
 } from "../ecuAddresses";
 import { readUnsigned, readWords } from "../hexBytes";
-import { UDS_CODE_REQUEST } from "../troubleCodeDecoder";
 import { CHASSIS_QUERIES } from "./chassisSignals";
 import {
   BATTERY_INTERVAL_MS,
@@ -17,6 +16,7 @@ import {
 } from "./queries";
 import { decodeBatteryTemperatureC, PACK_SIGNALS } from "./sharedFormulas";
 import { STANDARD_PIDS } from "./standardSignals";
+import { UDS_CODE_REQUEST } from "./troubleCodeDecoder";
 
 const KM_PER_ODOMETER_UNIT = { 1: 1, 2: KM_PER_MILE };
 

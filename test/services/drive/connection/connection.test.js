@@ -1,5 +1,5 @@
 import { GENERATED_VEHICLES } from "../../../../dev/simulator/generatedVehicles";
-import { readVin } from "../../../../src/services/obd/vinReader";
+import { readVin } from "../../../../src/services/obd/readers/vinReader";
 import { UserError } from "../../../../src/utils/userError";
 import {
   createDriveHarness,
