@@ -1,8 +1,13 @@
 /** Returns the pairs of digits in `hex`; an odd last digit is dropped. */
 export const splitHexPairs = (hex) => hex.match(/../g) ?? [];
 
-export const parseHexBytes = (hex) =>
-  splitHexPairs(hex).map((pair) => parseInt(pair, 16));
+export const parseHexBytes = (hex) => {
+  const bytes = [];
+  for (let index = 0; index + 1 < hex.length; index += 2) {
+    bytes.push(parseInt(hex.slice(index, index + 2), 16));
+  }
+  return bytes;
+};
 
 export const formatHexByte = (byte) =>
   byte.toString(16).toUpperCase().padStart(2, "0");

@@ -51,6 +51,9 @@ const hasFactorySettings = (request, lines) => {
 };
 
 const findTextStatus = (request, lines) => {
+  if (!isAtCommand(request) && lines.every(isFrameLine)) {
+    return null;
+  }
   if (!isAtCommand(request) && hasFactorySettings(request, lines)) {
     return "adapterReset";
   }

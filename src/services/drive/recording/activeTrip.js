@@ -37,13 +37,13 @@ export const createActiveTrip = ({ profile, startMs }) => {
     isLinkLost || getT(nowMs) - lastSpeedT > MAX_SAMPLE_INTERVAL_MS;
 
   const buildSample = ({ nowMs, signals, fix }, { isGap, isSpeedFresh }) => ({
-    ...(isGap ? UNKNOWN_SIGNALS : signals),
     t: getT(nowMs),
     lat: fix?.lat ?? null,
     lng: fix?.lng ?? null,
     isSpeedFresh,
     isGap,
     hardBrakeEvent: null,
+    ...(isGap ? UNKNOWN_SIGNALS : signals),
   });
 
   // One detection both shows the warning and counts it, so the two always agree.

@@ -36,14 +36,16 @@ export const UNKNOWN_SIGNALS = collectSignals(() => null);
 /** Merges the readings of one car, each with a few signals, into the signals of a sample. */
 export const createSampleAssembler = () => {
   const calibratePedal = createPedalCalibration();
+  const failedSignals = new Set();
   let latestBySignal = {};
 
   const addValue = (signal, value, monotonicMs) => {
     if (value !== null) {
       const expiresMs = monotonicMs + EXPIRY_MS_BY_SIGNAL[signal];
-      latestBySignal[signal] = { value, expiresMs, hasFailedSince: false };
+      latestBySignal[signal] = { value, expiresMs };
+      failedSignals.delete(signal);
     } else if (signal in latestBySignal) {
-      latestBySignal[signal].hasFailedSince = true;
+      failedSignals.add(signal);
     }
   };
 
@@ -54,7 +56,8 @@ export const createSampleAssembler = () => {
 
   return {
     addReading: ({ values, monotonicMs }) => {
-      for (const [signal, value] of Object.entries(values)) {
+      for (const signal in values) {
+        const value = values[signal];
         if (signal === "pedalSensorPct") {
           addValue("pedalPct", calibratePedal(value), monotonicMs);
         } else if (signal === "pedalTravelPct") {
@@ -67,14 +70,18 @@ export const createSampleAssembler = () => {
     /** Discards the values and keeps the pedal's learned rest value. */
     clearValues: () => {
       latestBySignal = {};
+      failedSignals.clear();
     },
     /** Holds each value until it expires, so that one lost reply blanks no tile and loses no distance. */
     getLiveSignals: (nowMs) =>
       collectSignals((signal) => getValue(signal, nowMs)),
-    /** Like `getLiveSignals`, with null where the latest request was refused or timed out. */
-    getStoredSignals: (nowMs) =>
-      collectSignals((signal) =>
-        latestBySignal[signal]?.hasFailedSince ? null : getValue(signal, nowMs),
-      ),
+    /** Returns `sample` with null for each signal whose latest request was refused or timed out. */
+    maskFailedSignals: (sample) => {
+      if (failedSignals.size === 0) return sample;
+      const maskedSignals = collectSignals((signal) =>
+        failedSignals.has(signal) ? null : sample[signal],
+      );
+      return { ...sample, ...maskedSignals };
+    },
   };
 };

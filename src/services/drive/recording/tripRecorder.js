@@ -45,10 +45,10 @@ export const createTripRecorder = ({
 
   const publishState = (snapshot) =>
     updateLiveState(liveStore, {
-      ...selectLiveSignals(snapshot),
-      ...(trip?.getLiveState() ?? NO_TRIP_STATE),
       carId: isCarAttached || trip !== null ? car.id : null,
       impairment: getImpairment(snapshot),
+      ...selectLiveSignals(snapshot),
+      ...(trip?.getLiveState() ?? NO_TRIP_STATE),
     });
 
   const beginTrip = (startMs) => {
@@ -70,11 +70,7 @@ export const createTripRecorder = ({
   const recordSample = (snapshot, reading) => {
     const sample = trip.update(snapshot, reading);
     if (reading) tripWriter?.addReading(reading);
-    tripWriter?.addSample(
-      sample.isGap
-        ? sample
-        : { ...sample, ...assembler.getStoredSignals(snapshot.nowMs) },
-    );
+    tripWriter?.addSample(assembler.maskFailedSignals(sample));
   };
 
   // Values must also expire, and gaps be logged, while no reading arrives.

@@ -6,5 +6,6 @@ export const readParameters = async (session, parameters) => {
     header: parameters[0].header,
     request: buildRequest(parameters),
   });
-  return { status, ...decodeParameters(parameters, messages) };
+  const { values, byteCounts } = decodeParameters(parameters, messages);
+  return { status, values, byteCounts };
 };

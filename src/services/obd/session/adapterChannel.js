@@ -49,8 +49,10 @@ export const createAdapterChannel = ({
 
   const receiveText = (chunk) => {
     deadlines.runDueCallbacks();
-    const replyTexts = (buffer + chunk).split(PROMPT);
-    buffer = replyTexts.pop().slice(-MAX_BUFFER_LENGTH);
+    buffer = (buffer + chunk).slice(-MAX_BUFFER_LENGTH);
+    if (!chunk.includes(PROMPT)) return;
+    const replyTexts = buffer.split(PROMPT);
+    buffer = replyTexts.pop();
     for (const replyText of replyTexts) {
       const lines = splitReplyLines(replyText);
       adapterLog.recordReply(lines);
@@ -73,12 +75,13 @@ export const createAdapterChannel = ({
     writeTimeoutMs = WRITE_TIMEOUT_MS;
   };
 
+  const waitForReply = () =>
+    new Promise((resolve) => {
+      notifyReply = resolve;
+    });
+
   /** Resolves to the lines of the oldest unread reply, or to null after `timeoutMs`. */
   const readReply = async (timeoutMs) => {
-    const waitForReply = () =>
-      new Promise((resolve) => {
-        notifyReply = resolve;
-      });
     const hasReply =
       unreadReplies.length > 0 ||
       (await waitWithTimeout(waitForReply, timeoutMs));
@@ -87,6 +90,7 @@ export const createAdapterChannel = ({
 
   /** Removes and returns all unread lines, with or without a prompt. */
   const drainLines = () => {
+    if (buffer === "" && unreadReplies.length === 0) return [];
     const partialLines = splitReplyLines(buffer);
     if (partialLines.length > 0) {
       adapterLog.recordReply(partialLines);

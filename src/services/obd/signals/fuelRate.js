@@ -68,9 +68,10 @@ export const createFuelRateDeriver = () => {
         inputs[signal] = retainedInputs[signal].value;
       }
     }
-    const outputs = Object.fromEntries(
-      Object.entries(values).filter(([signal]) => !isFuelInputSignal(signal)),
-    );
+    const outputs = {};
+    for (const signal in values) {
+      if (!isFuelInputSignal(signal)) outputs[signal] = values[signal];
+    }
     if (SOURCE_SIGNALS.some((signal) => signal in values)) {
       outputs.fuelRateLph = calculateFuelRateLph(inputs);
     }

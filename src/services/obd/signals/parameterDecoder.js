@@ -1,4 +1,4 @@
-import { formatHexByte, parseHexBytes } from "../hexBytes";
+import { parseHexBytes } from "../hexBytes";
 import { applySignalRange } from "./signalRanges";
 
 const getIdentifier = (parameter) => parameter.request.slice(2);
@@ -24,7 +24,7 @@ export const extractBatchSections = (parameters, payload) => {
   const sections = new Map();
   let offset = 1;
   while (offset < bytes.length) {
-    const identifier = formatHexByte(bytes[offset]);
+    const identifier = payload.slice(2 * offset, 2 * offset + 2);
     const parameter = parameters.find(
       (candidate) => getIdentifier(candidate) === identifier,
     );
@@ -60,7 +60,8 @@ export const decodeParameters = (parameters, messages) => {
       .find((sections) => sections.has(parameter))
       ?.get(parameter);
     byteCounts.push(bytes?.length ?? null);
-    for (const [signal, decode] of Object.entries(parameter.signals)) {
+    for (const signal in parameter.signals) {
+      const decode = parameter.signals[signal];
       values[signal] = bytes ? applySignalRange(signal, decode(bytes)) : null;
     }
   }

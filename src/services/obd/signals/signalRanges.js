@@ -28,14 +28,16 @@ const SIGNAL_RANGES = {
   misfireCounts: [0, 254],
 };
 
+const isInRange = (number, range) => number >= range[0] && number <= range[1];
+
 /** Returns `value`, or null when it or any of its elements is out of range for `signal`. */
 export const applySignalRange = (signal, value) => {
-  if (value === null || !(signal in SIGNAL_RANGES)) {
+  const range = SIGNAL_RANGES[signal];
+  if (value === null || !range) {
     return value;
   }
-  const [min, max] = SIGNAL_RANGES[signal];
-  const numbers = Array.isArray(value) ? value : [value];
-  return numbers.every((number) => number >= min && number <= max)
-    ? value
-    : null;
+  const isValid = Array.isArray(value)
+    ? value.every((element) => isInRange(element, range))
+    : isInRange(value, range);
+  return isValid ? value : null;
 };

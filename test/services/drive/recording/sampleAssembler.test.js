@@ -44,6 +44,8 @@ describe("after a refused request", () => {
   });
 
   test("the stored signal is null", () => {
-    expect(assembler.getStoredSignals(100).speedKmh).toBeNull();
+    expect(
+      assembler.maskFailedSignals(assembler.getLiveSignals(100)).speedKmh,
+    ).toBeNull();
   });
 });
