@@ -15,7 +15,6 @@ const buildNativeProject = (
   preset: `jest-expo/${platformName}`,
   testMatch: directories.map((name) => `<rootDir>/test/${name}/**/*.test.js`),
   setupFiles: ["<rootDir>/test/nativeModuleMocks.js"],
-  setupFilesAfterEnv: ["<rootDir>/test/renderSetup.js"],
 });
 
 module.exports = {
