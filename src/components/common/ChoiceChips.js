@@ -1,9 +1,8 @@
 import { StyleSheet } from "react-native";
 import { RADII } from "../../constants/layout";
 import { usePalette } from "../../contexts/PaletteContext";
-import { AppText } from "./AppText";
+import { RadioOption } from "./RadioOption";
 import { Row } from "./Row";
-import { Touchable } from "./Touchable";
 
 /**
  * A radio group over `options` of `{ value, label }`, which wraps unless
@@ -27,10 +26,11 @@ export const ChoiceChips = ({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
+            label={option.label}
+            isSelected={isSelected}
+            selectedColor="onFill"
             onPress={() => onChange(option.value)}
             style={[
               styles.chip,
@@ -40,15 +40,7 @@ export const ChoiceChips = ({
                   : palette.field,
               },
             ]}
-          >
-            <AppText
-              variant="label"
-              color={isSelected ? "onFill" : "text"}
-              isCentered
-            >
-              {option.label}
-            </AppText>
-          </Touchable>
+          />
         );
       })}
     </Row>

@@ -1,9 +1,8 @@
 import { StyleSheet } from "react-native";
 import { RADII } from "../../constants/layout";
 import { usePalette } from "../../contexts/PaletteContext";
-import { AppText } from "./AppText";
+import { RadioOption } from "./RadioOption";
 import { Row } from "./Row";
-import { Touchable } from "./Touchable";
 
 /** A full-width radio group over two or three `options` of `{ value, label }`. `label` names it for screen readers. */
 export const SegmentedControl = ({ label, options, value, onChange }) => {
@@ -23,21 +22,14 @@ export const SegmentedControl = ({ label, options, value, onChange }) => {
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={option.label}
-            role="radio"
-            aria-checked={isSelected}
+            label={option.label}
+            isSelected={isSelected}
+            selectedColor="primaryText"
             onPress={() => onChange(option.value)}
             style={[styles.segment, { minWidth }, isSelected && selectedStyle]}
-          >
-            <AppText
-              variant="label"
-              color={isSelected ? "primaryText" : "text"}
-              isCentered
-            >
-              {option.label}
-            </AppText>
-          </Touchable>
+          />
         );
       })}
     </Row>
