@@ -53,12 +53,17 @@ const createQueuedExecutor = (handle) => {
   };
 };
 
-/** Opens the app's database through `platform` and migrates it to SCHEMA_VERSION. */
-export const openAppDatabase = async (platform) => {
-  const handle = await platform.openDatabase(DATABASE_NAME);
-  const database = createQueuedExecutor(handle);
+/** Opens the database `name` through `platform` and migrates it to SCHEMA_VERSION. */
+export const openMigratedDatabase = async (platform, name) => {
+  const database = createQueuedExecutor(await platform.openDatabase(name));
   await database.exec(CONNECTION_PRAGMAS);
   await migrateDatabase(database);
+  return database;
+};
+
+/** Opens the app's database and copies its schema version to key-value storage. */
+export const openAppDatabase = async (platform) => {
+  const database = await openMigratedDatabase(platform, DATABASE_NAME);
   await platform.keyValueStorage.setItem(
     SCHEMA_VERSION_KEY,
     String(SCHEMA_VERSION),
