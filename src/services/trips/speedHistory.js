@@ -7,6 +7,7 @@ import {
 // A speed history is an array of fresh `{ t, speedKmh }` readings, oldest first.
 
 // Speed comes in whole km/h. Over 2 s that is an error of at most 0.014 g, at any poll rate.
+export const SPEED_RESOLUTION_KMH = 1;
 export const SPEED_WINDOW_MS = 2000;
 // Speed expires after 3 s, so nothing is interpolated across a longer interval.
 const MAX_READING_INTERVAL_MS = 3000;

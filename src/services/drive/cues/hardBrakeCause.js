@@ -3,6 +3,7 @@ import {
   calculateAccelerationG,
   calculateBrakingPowerKw,
   getSpeedChange,
+  SPEED_RESOLUTION_KMH,
   SPEED_WINDOW_MS,
 } from "../../trips/speedHistory";
 
@@ -12,7 +13,6 @@ const SHORT_WINDOW_MS = 1000;
 // The history holds this many readings from about 1.5 Hz up. At lower rates,
 // reply latency is too large a part of the short window.
 const MIN_SHORT_WINDOW_READING_COUNT = 5;
-const SPEED_RESOLUTION_KMH = 1;
 
 // Below this speed the pads take over anyway, and a held pedal reports a large demand.
 const MIN_REGEN_LIMIT_SPEED_KMH = 15;

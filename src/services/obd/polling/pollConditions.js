@@ -1,8 +1,10 @@
-import { calculateAccelerationG } from "../../trips/speedHistory";
+import {
+  calculateAccelerationG,
+  SPEED_RESOLUTION_KMH,
+} from "../../trips/speedHistory";
 
 // Longer than the 3 s after which the stop summary appears, which must not be delayed.
 const MIN_STOP_DURATION_MS = 4000;
-const SPEED_RESOLUTION_KMH = 1;
 // Any braking lowers speed by at least one step within this time.
 const DECELERATION_HOLD_MS = 1000;
 // Braking near the warning's 0.3 g pauses header changes until the warning is
